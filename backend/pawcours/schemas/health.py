@@ -1,0 +1,7 @@
+from typing import Literal
+
+from pawcours.schemas.base import ApiModel
+
+
+class HealthResponse(ApiModel):
+    status: Literal["ok"]
