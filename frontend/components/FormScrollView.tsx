@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { useLayout } from './useLayout';
+
+type Props = {
+  children: ReactNode;
+  /** Buttons that stay visible below the fields. Inside a `Screen`, they stay above the keyboard. */
+  footer?: ReactNode;
+};
+
+export default function FormScrollView({ children, footer }: Props): ReactElement {
+  const { isTablet } = useLayout();
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={isTablet && Boolean(footer) && styles.contentHeight}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  contentHeight: { flexGrow: 0 },
+  content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

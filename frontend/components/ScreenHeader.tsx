@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+
+import AppText from './AppText';
+import IconButton from './IconButton';
+import { useGoBack } from './useGoBack';
+import { usePageTitle } from './usePageTitle';
+
+type Props = {
+  /** Also becomes the page title. */
+  title: string;
+  subtitle?: string;
+  /** Replaces the default back action. Null hides the back button. */
+  onBack?: (() => void) | null;
+  /** Actions at the right edge. */
+  children?: ReactNode;
+};
+
+export default function ScreenHeader({ title, subtitle, onBack, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  usePageTitle(title);
+
+  return (
+    <View style={styles.header}>
+      {onBack !== null && (
+        <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? goBack} />
+      )}
+      <View style={styles.titles}>
+        <AppText
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+  },
+  titles: { flex: 1 },
+});

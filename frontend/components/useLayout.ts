@@ -1,0 +1,21 @@
+import { useWindowDimensions } from 'react-native';
+
+const TABLET_MIN_SIDE = 600;
+
+type Layout = {
+  width: number;
+  height: number;
+  isLandscape: boolean;
+  /** A tablet in either orientation, or a desktop window. */
+  isTablet: boolean;
+};
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  return {
+    width,
+    height,
+    isLandscape: width > height,
+    isTablet: Math.min(width, height) >= TABLET_MIN_SIDE,
+  };
+}

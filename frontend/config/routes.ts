@@ -1,0 +1,34 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RouteParams = {
+  /** `shareToken` names the shared course to open after sign-in. */
+  SignIn: { shareToken?: string } | undefined;
+  ForgotPassword: undefined;
+  ResetPassword: { token: string };
+  CourseList: undefined;
+  RecentlyDeleted: undefined;
+  NewCourse: undefined;
+  Editor: { courseId: string };
+  Properties: { courseId: string };
+  Export: { courseId: string };
+  Build: { courseId: string };
+  Conflict: { courseId: string };
+  Compare: { sourceCourseId: string; targetCourseId: string };
+  Import: undefined;
+  SharedCourse: { token: string };
+  Settings: undefined;
+  NotFound: undefined;
+};
+
+export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreenProps<
+  RouteParams,
+  RouteName
+>;
+
+declare global {
+  // React Navigation types useNavigation() through this global interface.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RouteParams {}
+  }
+}
