@@ -1,6 +1,9 @@
 """The exception that services raise, and the HTTP status of each error code."""
 
+from collections.abc import Mapping
 from typing import Any
+
+from fastapi.responses import JSONResponse
 
 from pawcours.schemas.errors import ErrorCode, ErrorResponse
 
@@ -23,6 +26,25 @@ STATUS_BY_CODE = {
     ErrorCode.RATE_LIMITED: 429,
     ErrorCode.SERVICE_UNAVAILABLE: 503,
 }
+
+
+class ApiError(Exception):
+    def __init__(
+        self,
+        code: ErrorCode,
+        message: str,
+        *,
+        field: str | None = None,
+        limit: int | None = None,
+        headers: Mapping[str, str] | None = None,
+    ) -> None:
+        super().__init__(message)
+        self.body = ErrorResponse(code=code, message=message, field=field, limit=limit)
+        self.headers = headers
+
+    def build_response(self) -> JSONResponse:
+        content = self.body.model_dump(exclude_none=True)
+        return JSONResponse(content, STATUS_BY_CODE[self.body.code], self.headers)
 
 
 def declare_errors(*status_codes: int) -> dict[int | str, dict[str, Any]]:

@@ -1,0 +1,55 @@
+"""Settings, read from environment variables of the same name in upper case."""
+
+from typing import Literal
+
+from pydantic import DirectoryPath, Field, HttpUrl, PositiveInt, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+DATABASE_URL_PATTERN = r"^postgres(ql)?(\+psycopg)?://"
+
+
+class EnvironmentSettings(BaseSettings):
+    # A validation error would otherwise print every value, secrets included.
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    database_url: str = Field(pattern=DATABASE_URL_PATTERN, repr=False)
+
+
+class SiteSettings(DatabaseSettings):
+    public_base_url: HttpUrl
+
+    @field_validator("public_base_url")
+    @classmethod
+    def validate_origin(cls, url: HttpUrl) -> HttpUrl:
+        if url.path != "/" or url.query or url.fragment:
+            raise ValueError("PUBLIC_BASE_URL must have no path, query or fragment")
+        return url
+
+    def build_public_url(self, path: str) -> str:
+        return str(self.public_base_url).rstrip("/") + path
+
+
+class ApiSettings(SiteSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    web_directory: DirectoryPath | None = None
+    access_token_lifetime_seconds: PositiveInt = 900
+    ping_interval_seconds: float = Field(default=25, gt=0)
+    password_hash_rounds: int = Field(default=12, ge=4, le=31)
+    rate_limit_per_address: PositiveInt = 200
+    rate_limit_per_account: PositiveInt = 10
+
+
+class BrokerSettings(EnvironmentSettings):
+    redis_url: str = Field(default="redis://localhost:6379/0", repr=False)
+    redis_key_prefix: str = "pawcours:"
+
+
+class SmtpSettings(EnvironmentSettings):
+    mail_from: str
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: str | None = Field(default=None, repr=False)
