@@ -58,6 +58,8 @@ export type OutputFile = {
 
 export type PickedFile = { name: string; byteCount: number; readText: () => Promise<string> };
 
+export type PageOrientation = 'portrait' | 'landscape';
+
 /** A cancelled share sheet, print dialog or picker resolves normally. */
 export type FileExchange = {
   /** How `shareFile` delivers a file. It selects the button label. */
@@ -65,7 +67,7 @@ export type FileExchange = {
   shareFile: (file: OutputFile) => Promise<void>;
   /** Resolves with 'clipboard' where no share sheet exists and `text` was copied instead. */
   shareText: (text: string) => Promise<'shareSheet' | 'clipboard'>;
-  printPng: (png: Uint8Array) => Promise<void>;
+  printPng: (png: Uint8Array, orientation: PageOrientation) => Promise<void>;
   pickFile: () => Promise<PickedFile | null>;
 };
 
@@ -121,6 +123,8 @@ export type Services = {
   createId: () => string;
   /** BCP 47 tags, most preferred first. */
   getDeviceLocales: () => string[];
+  /** Declares the interface language to the browser. It does nothing on a phone. */
+  setPageLanguage: (language: string) => void;
   playHaptic: () => void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake: () => Unsubscribe;

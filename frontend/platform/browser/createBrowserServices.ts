@@ -1,0 +1,33 @@
+import { getBuildSettings, resolveSiteApiUrl } from '@/config/api';
+
+import { createServerConnection } from '../createServerConnection';
+import type { KeyValueStorage, Services } from '../services';
+import BrowserDatePicker from './BrowserDatePicker';
+import { clipboard } from './clipboard';
+import { connectivity } from './connectivity';
+import { createId } from './createId';
+import { createTokenStorage } from './createTokenStorage';
+import { desktopInput } from './desktopInput';
+import { files } from './files';
+import { imageCapture } from './imageCapture';
+import { keepScreenAwake } from './keepScreenAwake';
+import { setPageLanguage } from './pageLanguage';
+
+export function createBrowserServices(storage: KeyValueStorage): Services {
+  return {
+    storage,
+    tokenStorage: createTokenStorage(storage),
+    server: createServerConnection(resolveSiteApiUrl(getBuildSettings(), window.location)),
+    connectivity,
+    imageCapture,
+    files,
+    clipboard,
+    datePicker: { presentation: 'inline', Component: BrowserDatePicker },
+    desktopInput,
+    createId,
+    getDeviceLocales: () => [...navigator.languages],
+    setPageLanguage,
+    playHaptic: () => undefined,
+    keepScreenAwake,
+  };
+}
