@@ -1,0 +1,126 @@
+import * as v from 'valibot';
+
+import { COURSE_TYPES } from '@/domain/course/courseTypes';
+import { COURSE_SCHEMA_VERSION, DEFAULT_COURSE_RULES } from '@/domain/course/createCourse';
+import { COURSE_LIMITS } from '@/domain/course/limits';
+import type { Course, RuleSetId } from '@/domain/course/types';
+import { isCalendarDate } from '@/domain/import/isCalendarDate';
+import { OBSTACLE_KINDS } from '@/domain/obstacles/obstacleSpecs';
+
+const MIN_RING_SIDE_METRES = 9.144;
+/** With the `u` flag, the range matches only unpaired surrogates. */
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
+const UTC_TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,6})?Z$/;
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+
+const RULE_SET_IDS: RuleSetId[] = [
+  'none',
+  'fciAgility',
+  'fciJumping',
+  'fciHoopersH1',
+  'fciHoopersH2',
+  'fciHoopersH3',
+];
+
+function createNumberSchema(min: number, max: number): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}
+
+function createPositiveIntegerSchema(max: number): v.GenericSchema<number> {
+  return v.pipe(createNumberSchema(1, max), v.integer());
+}
+
+function createTextSchema(minLength: number, maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.minLength(minLength),
+    v.maxCodePoints(maxLength),
+    v.check((text) => !UNSTORABLE_CHARACTER_PATTERN.test(text)),
+  );
+}
+
+function isUtcTimestamp(text: string): boolean {
+  return (
+    isCalendarDate(text.slice(0, DATE_LENGTH)) && UTC_TIME_PATTERN.test(text.slice(DATE_LENGTH))
+  );
+}
+
+const IDENTIFIER_SCHEMA = createTextSchema(1, 64);
+const PROPERTY_TEXT_SCHEMA = createTextSchema(0, COURSE_LIMITS.textLength);
+const COORDINATE_SCHEMA = createNumberSchema(-100, 200);
+const SET_NO_SCHEMA = createPositiveIntegerSchema(COURSE_LIMITS.numberSetCount);
+
+const OBSTACLE_SCHEMA = v.strictObject({
+  id: IDENTIFIER_SCHEMA,
+  kind: v.picklist(OBSTACLE_KINDS),
+  x: COORDINATE_SCHEMA,
+  y: COORDINATE_SCHEMA,
+  rotation: v.pipe(v.number(), v.minValue(0), v.ltValue(360)),
+  length: v.nullable(createNumberSchema(0.5, 12)),
+  curve: v.nullable(createNumberSchema(-270, 270)),
+});
+
+const NUMBER_ENTRY_SCHEMA = v.strictObject({
+  number: createPositiveIntegerSchema(Infinity),
+  obstacleId: IDENTIFIER_SCHEMA,
+  position: v.picklist(['entry', 'exit', 'center']),
+  turnDirection: v.optional(v.picklist(['auto', 'left', 'right']), 'auto'),
+});
+
+const NUMBER_SET_SCHEMA = v.strictObject({
+  setNo: SET_NO_SCHEMA,
+  entries: v.pipe(
+    v.array(NUMBER_ENTRY_SCHEMA),
+    v.maxLength(COURSE_LIMITS.entriesPerSet),
+    v.sortItems((first, second) => first.number - second.number),
+  ),
+});
+
+const PATH_SCHEMA = v.strictObject({
+  setNo: SET_NO_SCHEMA,
+  kind: v.picklist(['dog', 'judge', 'handler']),
+  points: v.array(v.strictObject({ x: COORDINATE_SCHEMA, y: COORDINATE_SCHEMA })),
+  isManual: v.boolean(),
+});
+
+const RULES_SCHEMA = v.strictObject({
+  ruleSet: v.picklist(RULE_SET_IDS),
+  minGap: v.nullable(createNumberSchema(0, 100)),
+  maxGap: v.nullable(createNumberSchema(0, 100)),
+  minLength: v.nullable(createNumberSchema(0, 1000)),
+  maxLength: v.nullable(createNumberSchema(0, 1000)),
+  dogSize: v.picklist(['small', 'large']),
+  speed: v.nullable(createNumberSchema(0.5, 10)),
+});
+
+/**
+ * The server's field constraints, from backend/pawcours/schemas. Course ids need not be UUIDs,
+ * because the import replaces them.
+ */
+export const COURSE_SCHEMA = v.strictObject({
+  id: IDENTIFIER_SCHEMA,
+  schemaVersion: v.optional(createPositiveIntegerSchema(COURSE_SCHEMA_VERSION), 1),
+  title: createTextSchema(1, COURSE_LIMITS.textLength),
+  units: v.picklist(['m', 'ft']),
+  width: createNumberSchema(MIN_RING_SIDE_METRES, 60),
+  length: createNumberSchema(MIN_RING_SIDE_METRES, 40),
+  type: v.picklist(COURSE_TYPES),
+  grade: PROPERTY_TEXT_SCHEMA,
+  height: v.nullable(createNumberSchema(0, COURSE_LIMITS.heightCm)),
+  club: PROPERTY_TEXT_SCHEMA,
+  event: PROPERTY_TEXT_SCHEMA,
+  eventDate: v.nullable(v.pipe(v.string(), v.check(isCalendarDate))),
+  judge: PROPERTY_TEXT_SCHEMA,
+  labels: v.pipe(
+    v.array(createTextSchema(1, COURSE_LIMITS.labelLength)),
+    v.maxLength(COURSE_LIMITS.labelCount),
+  ),
+  activeSet: SET_NO_SCHEMA,
+  obstacles: v.pipe(v.array(OBSTACLE_SCHEMA), v.maxLength(COURSE_LIMITS.obstacleCount)),
+  numberSets: v.pipe(v.array(NUMBER_SET_SCHEMA), v.maxLength(COURSE_LIMITS.numberSetCount)),
+  paths: v.array(PATH_SCHEMA),
+  rules: v.optional(RULES_SCHEMA, DEFAULT_COURSE_RULES),
+  underlayCourseId: v.nullish(IDENTIFIER_SCHEMA, null),
+  editedAt: v.nullish(v.pipe(v.string(), v.check(isUtcTimestamp)), null),
+  deletedAt: v.nullish(v.string(), null),
+} satisfies Record<keyof Course, v.GenericSchema>);
