@@ -1,11 +1,9 @@
 import { memoizeWeakly } from '@/domain/cache/memoizeWeakly';
 import type { Obstacle } from '@/domain/course/types';
-import { advancePose } from '@/domain/geometry/arc';
+import { advancePose, countArcChords } from '@/domain/geometry/arc';
 import { createPose, type Pose } from '@/domain/geometry/vector';
 
 import { hasAdjustableLength, OBSTACLE_SPECS } from './obstacleSpecs';
-
-const MAX_DEGREES_PER_SEGMENT = 12;
 
 /** Returns the obstacle's size along its centre line, in metres. */
 export function getObstacleLength({ kind, length }: Obstacle): number {
@@ -29,9 +27,8 @@ export function getCenterLinePose(obstacle: Obstacle, fraction: number): Pose {
 
 /** Returns evenly spaced poses from the entry to the exit: two, or more for a bent tunnel. */
 export const getCenterLine = memoizeWeakly((obstacle: Obstacle): Pose[] => {
-  const bend = Math.abs(getObstacleCurve(obstacle));
-  const segmentCount = Math.max(1, Math.ceil(bend / MAX_DEGREES_PER_SEGMENT));
-  return Array.from({ length: segmentCount + 1 }, (_, index) =>
-    getCenterLinePose(obstacle, index / segmentCount),
+  const chordCount = countArcChords(getObstacleLength(obstacle), getObstacleCurve(obstacle));
+  return Array.from({ length: chordCount + 1 }, (_, index) =>
+    getCenterLinePose(obstacle, index / chordCount),
   );
 });

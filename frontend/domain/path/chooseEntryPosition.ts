@@ -1,0 +1,47 @@
+import { getEntries } from '@/domain/course/getEntries';
+import type { EntryPosition } from '@/domain/course/types';
+import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
+
+import { buildAutomaticDogPath } from './buildAutomaticDogPath';
+import { getPassages } from './getPassages';
+import type { CourseLayout } from './types';
+
+/** Metres. Within this difference the two directions tie, and forward wins. */
+const TIE_TOLERANCE = 0.001;
+
+/** Measures the line from the previous number to the next with `position` at `entryIndex`. */
+function measureLine(
+  course: CourseLayout,
+  setNo: number,
+  entryIndex: number,
+  position: EntryPosition,
+): number {
+  const entries = getEntries(course, setNo)
+    .map((entry, index) => (index === entryIndex ? { ...entry, position } : entry))
+    .slice(Math.max(0, entryIndex - 1), entryIndex + 2);
+  const passages = getPassages(
+    { obstacles: course.obstacles, numberSets: [{ setNo, entries }] },
+    setNo,
+  );
+  return buildAutomaticDogPath(passages, course).totalLength;
+}
+
+/**
+ * Returns the `position` to store for the existing entry at `entryIndex`: the end that gives the
+ * shorter line, or `center` where the obstacle has no ends or the entry has no neighbour.
+ */
+export function chooseEntryPosition(
+  course: CourseLayout,
+  setNo: number,
+  entryIndex: number,
+): EntryPosition {
+  const entries = getEntries(course, setNo);
+  const obstacle = course.obstacles.find(({ id }) => id === entries[entryIndex].obstacleId);
+  const traversal = obstacle && OBSTACLE_SPECS[obstacle.kind].traversal;
+  if (traversal === 'oneWay') return 'entry';
+  if (traversal !== 'eitherWay' || entries.length < 2) return 'center';
+
+  const forwardLength = measureLine(course, setNo, entryIndex, 'entry');
+  const reversedLength = measureLine(course, setNo, entryIndex, 'exit');
+  return reversedLength < forwardLength - TIE_TOLERANCE ? 'exit' : 'entry';
+}

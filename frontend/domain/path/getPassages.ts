@@ -1,0 +1,58 @@
+import { memoizeByFirstArgument } from '@/domain/cache/memoizeByFirstArgument';
+import { getEntries } from '@/domain/course/getEntries';
+import type { Course, NumberEntry, Obstacle } from '@/domain/course/types';
+
+import { COURSE_CACHE_CAPACITY, ENTRY_CACHE_CAPACITY } from './cacheCapacities';
+import { createPassage } from './createPassage';
+import { createPassageContext, type NumberedObstacle } from './passageContext';
+import type { Passage } from './types';
+
+const getNumberedObstacle = memoizeByFirstArgument(
+  ENTRY_CACHE_CAPACITY,
+  (entry: NumberEntry, obstacle: Obstacle): NumberedObstacle => ({ entry, obstacle }),
+);
+
+const getPassage = memoizeByFirstArgument(
+  ENTRY_CACHE_CAPACITY,
+  (_entry: NumberEntry, ...args: Parameters<typeof createPassageContext>): Passage =>
+    createPassage(createPassageContext(...args)),
+);
+
+/** Skips repeats of the same obstacle, which say nothing about the direction of travel. */
+function findNeighbor(
+  sequence: NumberedObstacle[],
+  index: number,
+  step: 1 | -1,
+): NumberedObstacle | undefined {
+  let neighborIndex = index + step;
+  while (sequence[neighborIndex]?.obstacle === sequence[index].obstacle) neighborIndex += step;
+  return sequence[neighborIndex];
+}
+
+const getPassagesOfEntries = memoizeByFirstArgument(
+  COURSE_CACHE_CAPACITY,
+  (obstacles: Obstacle[], entries: NumberEntry[]): Passage[] => {
+    const obstaclesById = new Map<string, Obstacle>();
+    for (const obstacle of obstacles) obstaclesById.set(obstacle.id, obstacle);
+    const sequence = entries.flatMap((entry) => {
+      const obstacle = obstaclesById.get(entry.obstacleId);
+      return obstacle ? [getNumberedObstacle(entry, obstacle)] : [];
+    });
+    return sequence.map((current, index) =>
+      getPassage(
+        current.entry,
+        current,
+        findNeighbor(sequence, index, -1),
+        findNeighbor(sequence, index, 1),
+      ),
+    );
+  },
+);
+
+/** Returns one passage per number of set `setNo`. Unchanged passages keep their object identity. */
+export function getPassages(
+  course: Pick<Course, 'obstacles' | 'numberSets'>,
+  setNo: number,
+): Passage[] {
+  return getPassagesOfEntries(course.obstacles, getEntries(course, setNo));
+}

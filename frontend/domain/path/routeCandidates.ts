@@ -1,0 +1,144 @@
+import { convertToRadians } from '@/domain/geometry/angle';
+import { clamp } from '@/domain/geometry/clamp';
+import { movePoint, type Pose } from '@/domain/geometry/vector';
+
+import type { KeepOut } from './keepOut';
+import {
+  connectCircles,
+  createTurnCircle,
+  type Route,
+  type RouteSegment,
+  type TurnCircle,
+} from './route';
+import type { TurnSign } from './types';
+
+/** The poses to connect, and the sides to which the route may turn first. */
+export type RouteEnds = { start: Pose; end: Pose; startTurnSigns: TurnSign[] };
+
+export const BOTH_TURN_SIGNS: TurnSign[] = [1, -1];
+
+/** Turn radii in metres. The tight one is used only where a wrap has no room. */
+const WRAP_RADIUS = 0.95;
+const TIGHT_RADIUS = 0.45;
+const MAX_RADIUS = 12;
+
+/** A turn of 180° gets the wrap radius, 90° about 2.7 m and 45° about 7.6 m. */
+const RADIUS_GROWTH_EXPONENT = 1.5;
+
+/** The share of the straight line that widening the two turns may use up. */
+const MAX_LINE_SHARE = 0.75;
+
+/** Fractions of the full widening to try at the start and at the end. */
+const WIDENING_FRACTIONS = [
+  { start: 1, end: 1 },
+  { start: 0.5, end: 0.5 },
+  { start: 1, end: 0 },
+  { start: 0, end: 1 },
+];
+
+/** Metres by which a detour passes outside a keep-out area. */
+const DETOUR_MARGIN = 0.3;
+
+/** Metres from an obstacle to the centre of the loop in which a dog turns back to it. */
+const TURNAROUND_DISTANCE = 1.8;
+
+function connectEnds(
+  { start, end }: RouteEnds,
+  startSign: TurnSign,
+  startRadius: number,
+  endSign: TurnSign,
+  endRadius: number,
+): Route | null {
+  const circles = [
+    createTurnCircle(start, startSign, startRadius),
+    createTurnCircle(end, endSign, endRadius),
+  ];
+  return connectCircles(start.heading, circles, end.heading);
+}
+
+/** Returns the radius that a running dog adds to a wrap-radius `arc`, and the line length it uses. */
+function getWidening(arc: RouteSegment): { extraRadius: number; lineLength: number } {
+  const sweep = Math.abs(arc.sweep);
+  const radius = clamp(
+    WRAP_RADIUS * (180 / sweep) ** RADIUS_GROWTH_EXPONENT,
+    WRAP_RADIUS,
+    MAX_RADIUS,
+  );
+  const extraRadius = radius - WRAP_RADIUS;
+  return { extraRadius, lineLength: extraRadius * Math.sin(convertToRadians(Math.min(sweep, 90))) };
+}
+
+/** The radii vary continuously with the poses, so the path does not jump during a drag. */
+function listWidenedRoutes(
+  ends: RouteEnds,
+  startSign: TurnSign,
+  endSign: TurnSign,
+): (Route | null)[] {
+  const wrapRoute = connectEnds(ends, startSign, WRAP_RADIUS, endSign, WRAP_RADIUS);
+  if (!wrapRoute) return [];
+
+  const [startArc, line, endArc] = wrapRoute;
+  const startWidening = getWidening(startArc);
+  const endWidening = getWidening(endArc);
+  const neededLength = startWidening.lineLength + endWidening.lineLength;
+  if (neededLength === 0) return [wrapRoute];
+
+  const scale = Math.min(1, (MAX_LINE_SHARE * line.length) / neededLength);
+  const widenedRoutes = WIDENING_FRACTIONS.map((fractions) => {
+    const startRadius = WRAP_RADIUS + startWidening.extraRadius * scale * fractions.start;
+    const endRadius = WRAP_RADIUS + endWidening.extraRadius * scale * fractions.end;
+    return connectEnds(ends, startSign, startRadius, endSign, endRadius);
+  });
+  return [wrapRoute, ...widenedRoutes];
+}
+
+function collectRoutes(
+  { startTurnSigns }: RouteEnds,
+  listRoutes: (startSign: TurnSign, endSign: TurnSign) => (Route | null)[],
+): Route[] {
+  return startTurnSigns
+    .flatMap((startSign) => BOTH_TURN_SIGNS.flatMap((endSign) => listRoutes(startSign, endSign)))
+    .filter((route) => route !== null);
+}
+
+/** Lists arc-line-arc routes with radii that suit a running dog. Never empty. */
+export function listDirectRoutes(ends: RouteEnds): Route[] {
+  return collectRoutes(ends, (startSign, endSign) => listWidenedRoutes(ends, startSign, endSign));
+}
+
+/** Lists arc-line-arc routes with a tight turn at one end or both. */
+export function listTightRoutes(ends: RouteEnds): Route[] {
+  return collectRoutes(ends, (startSign, endSign) => [
+    connectEnds(ends, startSign, TIGHT_RADIUS, endSign, WRAP_RADIUS),
+    connectEnds(ends, startSign, WRAP_RADIUS, endSign, TIGHT_RADIUS),
+    connectEnds(ends, startSign, TIGHT_RADIUS, endSign, TIGHT_RADIUS),
+  ]);
+}
+
+function listRoutesVia(ends: RouteEnds, circles: Omit<TurnCircle, 'turnSign'>[]): Route[] {
+  const { start, end } = ends;
+  const viaCircles = circles.flatMap(({ center, radius }) =>
+    BOTH_TURN_SIGNS.map((turnSign) => ({ center, radius, turnSign })),
+  );
+  return collectRoutes(ends, (startSign, endSign) => {
+    const startCircle = createTurnCircle(start, startSign, WRAP_RADIUS);
+    const endCircle = createTurnCircle(end, endSign, WRAP_RADIUS);
+    return viaCircles.map((viaCircle) =>
+      connectCircles(start.heading, [startCircle, viaCircle, endCircle], end.heading),
+    );
+  });
+}
+
+/** Lists routes with a third turn around a wing tip, the end of a plank or the bend of a tunnel. */
+export function listDetourRoutes(ends: RouteEnds, { axis, radius }: KeepOut): Route[] {
+  return listRoutesVia(
+    ends,
+    axis.map((center) => ({ center, radius: radius + DETOUR_MARGIN })),
+  );
+}
+
+/** Lists routes that run out, turn in a loop and come back, as for one jump taken in both directions. */
+export function listTurnaroundRoutes(ends: RouteEnds): Route[] {
+  const center = movePoint(ends.start, ends.start.heading, TURNAROUND_DISTANCE);
+  return listRoutesVia(ends, [{ center, radius: WRAP_RADIUS }]);
+}
