@@ -2,10 +2,11 @@ import type { ComponentType, ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useStore, type StoreApi } from 'zustand';
 
+import { useAppFonts } from '@/components/useAppFonts';
 import { createI18n } from '@/locales/createI18n';
 import { resolveLanguage } from '@/locales/languages';
-import type { TabState } from '@/platform/browser/createTabStore';
 import type { Services } from '@/platform/services';
+import type { TabState } from '@/platform/tabState';
 
 import InactiveTabPage from './InactiveTabPage';
 
@@ -14,11 +15,12 @@ type Props = { tabStore: StoreApi<TabState>; App: ComponentType<{ services: Serv
 /** The root of the web site. It mounts `App` only while this tab owns storage. */
 export default function TabGate({ tabStore, App }: Props): ReactElement | null {
   const tab = useStore(tabStore);
-  if (tab.status === 'starting') return null;
+  const areFontsReady = useAppFonts();
+  if (tab.status === 'starting' || !areFontsReady) return null;
   if (tab.status === 'active') return <App services={tab.services} />;
   return (
     <I18nextProvider i18n={createI18n(resolveLanguage(tab.locales))}>
-      <InactiveTabPage isActivating={tab.isActivating} onActivate={tab.activate} />
+      <InactiveTabPage isActivating={tab.isActivating} onActivate={tab.activateTab} />
     </I18nextProvider>
   );
 }

@@ -1,15 +1,20 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Services } from '../services';
+import type { TabState } from '../tabState';
 import { claimStorage, type ClaimedStorage } from './claimStorage';
 import { createBrowserServices } from './createBrowserServices';
 import { createTabLock } from './createTabLock';
 import { getPageLocales } from './pageLanguage';
 
-export type TabState =
-  | { status: 'starting' }
-  | { status: 'active'; services: Services }
-  | { status: 'inactive'; locales: string[]; isActivating: boolean; activate: () => void };
+/** After a reload, the previous page of the same tab may still hold the lock for a moment. */
+const STARTUP_TIMEOUT_MS = 1000;
+
+/** Share links and reset links open in a new tab, and must show their page without a question. */
+const LINKED_PAGE_PATTERN = /^\/(s|reset-password)\//;
+
+function isLinkedPageVisible(): boolean {
+  return !document.hidden && LINKED_PAGE_PATTERN.test(window.location.pathname);
+}
 
 /** Tracks whether this tab is the one that owns storage and runs the app. */
 export function createTabStore(): StoreApi<TabState> {
@@ -17,10 +22,13 @@ export function createTabStore(): StoreApi<TabState> {
   let storage: ClaimedStorage | undefined;
 
   function showInactivePage(isActivating: boolean): void {
-    store.setState({ status: 'inactive', locales: getPageLocales(), isActivating, activate }, true);
+    store.setState(
+      { status: 'inactive', locales: getPageLocales(), isActivating, activateTab },
+      true,
+    );
   }
 
-  function activate(): void {
+  function activateTab(): void {
     showInactivePage(true);
     lock.takeOver();
   }
@@ -35,7 +43,14 @@ export function createTabStore(): StoreApi<TabState> {
       await storage?.waitForWrites();
     },
   });
-  setTimeout(() => store.getState().status === 'starting' && showInactivePage(false), 1000);
+
+  if (isLinkedPageVisible()) lock.takeOver();
+  document.addEventListener('visibilitychange', () => {
+    if (isLinkedPageVisible() && store.getState().status !== 'active') activateTab();
+  });
+  setTimeout(() => {
+    if (store.getState().status === 'starting') showInactivePage(isLinkedPageVisible());
+  }, STARTUP_TIMEOUT_MS);
 
   return store;
 }

@@ -1,0 +1,26 @@
+import { cleanText } from '@/domain/text/cleanText';
+import { truncateText } from '@/domain/text/truncateText';
+
+const FALLBACK_BASE_NAME = 'Pawcours';
+
+/** At four bytes a character, this stays below the usual limit of 255 bytes. */
+const MAX_BASE_NAME_LENGTH = 60;
+
+const QUOTATION_MARK_PATTERN = /["'`‘’‚“”„«»]/g;
+
+/** Characters that a file system, a file URL or a shell interprets, and invisible text controls. */
+const UNSAFE_CHARACTER_PATTERN = /[<>:/\\|?*%#$;^~[\]{}\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
+
+const EDGE_PUNCTUATION_PATTERN = /^[\s.-]+|[\s.-]+$/g;
+const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
+
+/** Returns a readable file name that is valid on every system. `extension` has no dot. */
+export function createSafeFileName(title: string, extension: string): string {
+  const safeTitle = cleanText(
+    title.replace(QUOTATION_MARK_PATTERN, '').replace(UNSAFE_CHARACTER_PATTERN, ' '),
+  );
+  const baseName = truncateText(safeTitle, MAX_BASE_NAME_LENGTH)
+    .replace(EDGE_PUNCTUATION_PATTERN, '')
+    .replace(WINDOWS_DEVICE_NAME_PATTERN, '$1_');
+  return `${baseName || FALLBACK_BASE_NAME}.${extension}`;
+}
