@@ -36,6 +36,7 @@ export const MAP_COLORS = {
   tunnelRib: '#CDBDEB',
   wallPanel: '#D9A066',
   neutralFill: '#FFFFFF',
+  startLine: '#3FA66B',
   dogPath: '#B86A1B',
   handlerPath: '#1F6FA8',
   judgePath: '#3B3226',

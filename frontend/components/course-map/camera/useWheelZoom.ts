@@ -1,0 +1,36 @@
+import { useEffect, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+import { useServices } from '@/context/ServicesContext';
+
+import { moveCamera } from './cameraMath';
+import type { MapCamera } from './useMapCamera';
+
+const ZOOM_RATE_PER_PIXEL = 0.002;
+const SETTLE_DELAY_MS = 120;
+
+/** Zooms around the pointer when the mouse wheel turns over `viewRef`. */
+export function useWheelZoom(
+  viewRef: RefObject<View | null>,
+  { liveCamera, viewSize, settleCamera }: MapCamera,
+): void {
+  const { desktopInput } = useServices();
+
+  useEffect(() => {
+    if (!desktopInput || !viewRef.current) return undefined;
+    let settleTimer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = desktopInput.subscribeToWheel(viewRef.current, ({ x, y, deltaY }) => {
+      const pointer = { screenX: x, screenY: y };
+      const zoomFactor = Math.exp(-deltaY * ZOOM_RATE_PER_PIXEL);
+      liveCamera.set(
+        moveCamera(liveCamera.get(), { from: pointer, to: pointer, zoomFactor }, viewSize),
+      );
+      clearTimeout(settleTimer);
+      settleTimer = setTimeout(() => settleCamera(liveCamera.get()), SETTLE_DELAY_MS);
+    });
+    return () => {
+      clearTimeout(settleTimer);
+      unsubscribe();
+    };
+  }, [desktopInput, viewRef, liveCamera, viewSize, settleCamera]);
+}

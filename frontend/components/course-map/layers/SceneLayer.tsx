@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { projectPoint } from '@/domain/camera/projection';
+import { getPoseAtDistance } from '@/domain/geometry/polyline';
+import type { Pose } from '@/domain/geometry/vector';
+
+import type { MapScene } from '../scene/types';
+import LabelBadge from './LabelBadge';
+import ObstacleLayer from './ObstacleLayer';
+import PathLayer from './PathLayer';
+
+const STROKE_KINDS = ['judge', 'handler'] as const;
+
+type Props = {
+  scene: MapScene;
+  highlightedNumber?: number | null;
+};
+
+/** An arrow is in the middle of its leg, or near its start where the length is shown. */
+function listDogArrows({ legs, labels, options }: MapScene): Pose[] {
+  if (!options.visiblePaths.dog) return [];
+  return legs
+    .filter((leg) => leg.length > 0)
+    .map((leg) => {
+      const fraction = labels.some(({ item }) => item === leg) ? 0.18 : 0.5;
+      return getPoseAtDistance(leg.points, leg.length * fraction);
+    });
+}
+
+/** The paths, obstacles and labels of `scene`. */
+export default function SceneLayer({ scene, highlightedNumber }: Props): ReactElement {
+  const { projection, symbolScale } = scene.options;
+  const layerProps = { projection, symbolScale };
+
+  return (
+    <>
+      {STROKE_KINDS.map((kind) => {
+        const lines = scene.strokes.filter((path) => path.kind === kind).map((path) => path.points);
+        const arrows = lines.map((points) => getPoseAtDistance(points, Infinity));
+        return (
+          <PathLayer
+            key={kind}
+            testID={`${kind}-path`}
+            kind={kind}
+            lines={lines}
+            arrows={arrows}
+            {...layerProps}
+          />
+        );
+      })}
+      <PathLayer
+        testID="dog-path"
+        kind="dog"
+        lines={scene.dogLines}
+        arrows={listDogArrows(scene)}
+        {...layerProps}
+      />
+      <ObstacleLayer obstacles={scene.obstacles} {...layerProps} />
+      {scene.labels.map(({ key, type, text, center }) => (
+        <LabelBadge
+          key={key}
+          type={type}
+          text={text}
+          symbolScale={symbolScale}
+          isHighlighted={type === 'number' && text === String(highlightedNumber)}
+          {...projectPoint(projection, center)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import {
+  fitRing,
+  type Projection,
+  type ScreenRect,
+  type ViewSize,
+} from '@/domain/camera/projection';
+import type { RingSize } from '@/domain/course/types';
+
+/** Returns the space around the ring, in points. The left and bottom margins hold the rulers. */
+export function getMapMargins(symbolScale: number): ScreenRect {
+  return {
+    left: 28 * symbolScale,
+    top: 10 * symbolScale,
+    right: 14 * symbolScale,
+    bottom: 22 * symbolScale,
+  };
+}
+
+export function fitMap(
+  ring: RingSize,
+  { width, height }: ViewSize,
+  { isRotated = false, symbolScale = 1 }: { isRotated?: boolean; symbolScale?: number },
+): Projection {
+  const { left, top, right, bottom } = getMapMargins(symbolScale);
+  return fitRing(ring, { left, top, right: width - right, bottom: height - bottom }, isRotated);
+}

@@ -1,0 +1,20 @@
+import type { Point } from '@/domain/course/types';
+import type { Pose } from '@/domain/geometry/vector';
+
+/**
+ * An upright pill in ring metres: the segment from centre - `halfAxis` to centre + `halfAxis`,
+ * widened by `radius`. A zero `halfAxis` gives a circle.
+ */
+export type LabelShape = { radius: number; halfAxis: Point };
+
+/** A possible centre of a label. A `cost` of 1 is as bad as half covering an obstacle. */
+export type LabelCandidate = { center: Point; cost: number };
+
+export type LabelRequest = {
+  /** The position that the label describes. */
+  anchor: Pose;
+  shape: LabelShape;
+  listCandidates: () => LabelCandidate[];
+  /** A line that the label may cover. */
+  ownLine?: Point[];
+};
