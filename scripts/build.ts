@@ -1,0 +1,4 @@
+import { buildSite } from './support/buildSite';
+import { runScript } from './support/runScript';
+
+runScript(buildSite);
