@@ -1,0 +1,56 @@
+import { getEntries } from '@/domain/course/getEntries';
+import type { Course, NumberEntry, TurnDirection } from '@/domain/course/types';
+import { findObstacle } from '@/domain/editing/findObstacles';
+import { OBSTACLE_SPECS, type Traversal } from '@/domain/obstacles/obstacleSpecs';
+
+import { replaceEntries, setEntryField } from './replaceEntries';
+
+const OPPOSITE_TURNS = { auto: 'auto', left: 'right', right: 'left' } as const;
+const OPPOSITE_POSITIONS = { center: 'center', entry: 'exit', exit: 'entry' } as const;
+
+export function getEntryTraversal(course: Course, entry: NumberEntry): Traversal {
+  const obstacle = findObstacle(course, entry.obstacleId);
+  return obstacle ? OBSTACLE_SPECS[obstacle.kind].traversal : 'none';
+}
+
+/** Makes the dog enter at the other end. Only an obstacle that is taken either way changes. */
+export function switchEntrySide(course: Course, setNo: number, number: number): Course {
+  const entry = getEntries(course, setNo)[number - 1];
+  if (!entry || getEntryTraversal(course, entry) !== 'eitherWay') return course;
+  const position = entry.position === 'exit' ? 'entry' : 'exit';
+  return setEntryField(course, setNo, number, 'position', position);
+}
+
+export function setTurnDirection(
+  course: Course,
+  setNo: number,
+  number: number,
+  turnDirection: TurnDirection,
+): Course {
+  return setEntryField(course, setNo, number, 'turnDirection', turnDirection);
+}
+
+/** Swaps left and right for the obstacles' entries in every set. */
+export function mirrorTurnDirections(course: Course, obstacleIds: readonly string[]): Course {
+  const mirrorEntry = (entry: NumberEntry): NumberEntry =>
+    entry.turnDirection !== 'auto' && obstacleIds.includes(entry.obstacleId)
+      ? { ...entry, turnDirection: OPPOSITE_TURNS[entry.turnDirection] }
+      : entry;
+  return course.numberSets.reduce(
+    (result, { setNo, entries }) => replaceEntries(result, setNo, entries.map(mirrorEntry)),
+    course,
+  );
+}
+
+/**
+ * Returns the entry for running the same line backwards. A turn after an obstacle would precede it,
+ * so only the side of a barrel or gate carries over.
+ */
+export function reverseEntry(course: Course, entry: NumberEntry): NumberEntry {
+  const traversal = getEntryTraversal(course, entry);
+  return {
+    ...entry,
+    position: traversal === 'eitherWay' ? OPPOSITE_POSITIONS[entry.position] : entry.position,
+    turnDirection: traversal === 'around' ? OPPOSITE_TURNS[entry.turnDirection] : 'auto',
+  };
+}

@@ -1,0 +1,162 @@
+import type { Course } from '@/domain/course/types';
+import { assertCourseSize } from '@/domain/editing/assertCourseSize';
+import { EditRefusedError } from '@/domain/editing/EditRefusedError';
+import { hasManualDogPath } from '@/domain/path/manualDogPath';
+
+import type {
+  CourseEdit,
+  DocumentActions,
+  DocumentState,
+  EditorDependencies,
+  GetEditorState,
+  SetEditorState,
+} from './editorState';
+import { hasSameDesign, pushHistoryStep, restoreDesign, type HistoryStep } from './history';
+import { reconcileSelection } from './selection';
+
+function tryEdit(edit: CourseEdit, course: Course): Course | EditRefusedError {
+  try {
+    return edit(course);
+  } catch (error) {
+    if (error instanceof EditRefusedError) return error;
+    throw error;
+  }
+}
+
+function addSizeCheck(edit: CourseEdit): CourseEdit {
+  return (course) => {
+    const editedCourse = edit(course);
+    assertCourseSize(editedCourse, course);
+    return editedCourse;
+  };
+}
+
+function shouldOfferPathReset({ before, after }: HistoryStep, isOffered: boolean): boolean {
+  if (after.paths !== before.paths) return false;
+  if (after.obstacles === before.obstacles && after.numberSets === before.numberSets)
+    return isOffered;
+  return after.numberSets.some(({ setNo }) => hasManualDogPath(after, setNo));
+}
+
+export function createDocumentSlice(
+  set: SetEditorState,
+  get: GetEditorState,
+  initialCourse: Course,
+  dependencies: EditorDependencies,
+): DocumentState & DocumentActions {
+  let gestureEdit: CourseEdit | null = null;
+  /** A course that arrived during the active gesture. */
+  let deferredCourse: Course | null = null;
+
+  function showCourse(course: Course, changes?: Partial<DocumentState>): void {
+    set({ course, ...reconcileSelection(get(), course), ...changes });
+  }
+
+  function commitCourse(course: Course, changes: Partial<DocumentState>): void {
+    if (course.deletedAt !== null) return;
+    showCourse(course, changes);
+    dependencies.saveCourse(course);
+  }
+
+  function receiveCourse(course: Course): void {
+    const state = get();
+    if (course === state.course) return;
+    if (state.isGestureActive) deferredCourse = course;
+    else if (hasSameDesign(course, state.course)) showCourse(course);
+    else showCourse(course, { undoStack: [], redoStack: [], isPathResetOffered: false });
+  }
+
+  function endGesture(): void {
+    if (!get().isGestureActive) return;
+    const receivedCourse = deferredCourse;
+    gestureEdit = null;
+    deferredCourse = null;
+    set({ isGestureActive: false, previewCourse: null });
+    if (receivedCourse) receiveCourse(receivedCourse);
+  }
+
+  function applyEdit(edit: CourseEdit): boolean {
+    endGesture();
+    const { course, undoStack, isPathResetOffered } = get();
+    const result = tryEdit(addSizeCheck(edit), course);
+    if (result instanceof EditRefusedError) {
+      dependencies.onEditRefused(result);
+      return false;
+    }
+    if (result === course) return false;
+
+    const step = { before: course, after: result };
+    commitCourse(result, {
+      undoStack: pushHistoryStep(undoStack, step),
+      redoStack: [],
+      isPathResetOffered: shouldOfferPathReset(step, isPathResetOffered),
+    });
+    return true;
+  }
+
+  return {
+    course: initialCourse,
+    previewCourse: null,
+    isGestureActive: false,
+    undoStack: [],
+    redoStack: [],
+    isPathResetOffered: false,
+
+    applyEdit,
+    receiveCourse,
+    cancelGesture: endGesture,
+    dismissPathReset: () => set({ isPathResetOffered: false }),
+
+    beginGesture: () => {
+      endGesture();
+      set({ isGestureActive: true });
+    },
+
+    previewGesture: (edit) => {
+      if (!get().isGestureActive) return;
+      gestureEdit = edit;
+      // The last valid preview stays. A refusal is only reported if the gesture ends on it.
+      const result = tryEdit(edit, get().course);
+      if (!(result instanceof EditRefusedError)) set({ previewCourse: result });
+    },
+
+    commitGesture: () => {
+      const edit = gestureEdit;
+      const isStale = deferredCourse !== null;
+      endGesture();
+      if (!edit) return;
+      if (isStale) dependencies.onGestureDiscarded();
+      else applyEdit(edit);
+    },
+
+    undo: () => {
+      endGesture();
+      const { course, undoStack, redoStack } = get();
+      const step = undoStack.at(-1);
+      if (!step) return;
+      commitCourse(restoreDesign(course, step.before), {
+        undoStack: undoStack.slice(0, -1),
+        redoStack: [...redoStack, step],
+        isPathResetOffered: false,
+      });
+    },
+
+    redo: () => {
+      endGesture();
+      const { course, undoStack, redoStack, isPathResetOffered } = get();
+      const step = redoStack.at(-1);
+      if (!step) return;
+      commitCourse(restoreDesign(course, step.after), {
+        undoStack: [...undoStack, step],
+        redoStack: redoStack.slice(0, -1),
+        isPathResetOffered: shouldOfferPathReset(step, isPathResetOffered),
+      });
+    },
+
+    showSet: (setNo) => {
+      endGesture();
+      showCourse({ ...get().course, activeSet: setNo });
+      dependencies.setActiveSet(initialCourse.id, setNo);
+    },
+  };
+}
