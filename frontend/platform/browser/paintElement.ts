@@ -37,7 +37,7 @@ function paintText(
 
 /**
  * Paints the background colours, text and SVG images of `element` and its descendants, in viewport
- * coordinates. Borders, corner radii, shadows, clipping and transforms are not painted.
+ * coordinates. Borders, shadows, clipping and transforms are not painted.
  */
 export async function paintElement(
   context: CanvasRenderingContext2D,
@@ -51,7 +51,9 @@ export async function paintElement(
 
   const style = getComputedStyle(element);
   context.fillStyle = style.backgroundColor;
-  context.fillRect(left, top, width, height);
+  context.beginPath();
+  context.roundRect(left, top, width, height, parseFloat(style.borderTopLeftRadius));
+  context.fill();
   for (const child of Array.from(element.childNodes)) {
     if (child instanceof Text) paintText(context, child, style);
     else if (child instanceof Element) await paintElement(context, child);
