@@ -1,0 +1,100 @@
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ApiError } from '@/api/ApiError';
+import type Notice from '@/components/Notice';
+import { useCourseRecords, useCourseStore } from '@/features/courses/store/hooks';
+
+import { useSyncActions, useSyncStatus } from './hooks';
+import { useErrorMessage } from './useErrorMessage';
+
+/** A smaller upload ends before a notice could be read. */
+const MIN_REPORTED_UPLOAD_COUNT = 20;
+const MAX_REFUSAL_NOTICE_COUNT = 3;
+
+type SyncNotice = ComponentProps<typeof Notice> & { id: string; progress?: number };
+
+function useRetryAction(): SyncNotice['action'] {
+  const { t } = useTranslation();
+  const { syncNow } = useSyncActions();
+  return { label: t('common.tryAgain'), onPress: () => void syncNow() };
+}
+
+function useStorageNotices(): SyncNotice[] {
+  const { t } = useTranslation();
+  const { loadState, unsavedIds } = useStore(useCourseStore().status);
+  const action = useRetryAction();
+
+  if (loadState === 'failed') {
+    return [{ id: 'storage', tone: 'danger', message: t('sync.notices.loadFailed'), action }];
+  }
+  if (unsavedIds.length === 0) return [];
+  const message = t('sync.notices.writeFailed', { count: unsavedIds.length });
+  return [{ id: 'storage', tone: 'danger', message, action }];
+}
+
+function useUnreadableNotices(): SyncNotice[] {
+  const { t } = useTranslation();
+  const store = useCourseStore();
+  const records = useCourseRecords();
+  const { unreadableIds } = useStore(store.status);
+  const count = unreadableIds.length;
+  if (count === 0) return [];
+
+  const courseIds = new Set(records.map((record) => record.course.id));
+  const message = unreadableIds.every((courseId) => courseIds.has(courseId))
+    ? t('sync.notices.recovered', { count })
+    : t('sync.notices.unreadable', { count });
+  const action = { label: t('common.close'), onPress: () => void store.dismissUnreadableRecords() };
+  return [{ id: 'unreadable', tone: 'danger', message, action }];
+}
+
+function useRefusalNotices(): SyncNotice[] {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  return useCourseRecords()
+    .flatMap(({ course, refusal }): SyncNotice[] => {
+      if (!refusal) return [];
+      const reason = getErrorMessage(new ApiError(refusal.code, null, { limit: refusal.limit }));
+      const message = t('sync.notices.refused', { title: course.title, reason });
+      return [{ id: course.id, tone: 'danger', message }];
+    })
+    .slice(0, MAX_REFUSAL_NOTICE_COUNT);
+}
+
+function useConnectionNotices(): SyncNotice[] {
+  const { t } = useTranslation();
+  const { isOnline, progress, error } = useSyncStatus();
+  const action = useRetryAction();
+  const id = 'connection';
+
+  if (progress?.direction === 'download') {
+    const message = t('sync.notices.downloading', { completedCount: progress.completedCount });
+    return [{ id, tone: 'selection', icon: 'cloud-download', message }];
+  }
+  if (progress && progress.totalCount >= MIN_REPORTED_UPLOAD_COUNT) {
+    const { completedCount, totalCount } = progress;
+    const message = t('sync.notices.uploading', { completedCount, totalCount });
+    return [
+      {
+        id,
+        tone: 'selection',
+        icon: 'cloud-upload',
+        message,
+        progress: completedCount / totalCount,
+      },
+    ];
+  }
+  if (!isOnline) return [{ id, icon: 'cloud-offline', message: t('sync.notices.offline') }];
+  return error ? [{ id, icon: 'cloud-offline', message: t('sync.notices.failed'), action }] : [];
+}
+
+/** The current notices, most serious first. */
+export function useSyncNotices(): SyncNotice[] {
+  const storageNotices = useStorageNotices();
+  const unreadableNotices = useUnreadableNotices();
+  const refusalNotices = useRefusalNotices();
+  const connectionNotices = useConnectionNotices();
+  return [...storageNotices, ...unreadableNotices, ...refusalNotices, ...connectionNotices];
+}
