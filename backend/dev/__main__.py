@@ -17,6 +17,7 @@ from dev.console_mailer import ConsoleMailer
 from dev.databases import create_temporary_database, prepare_database
 from dev.demo_account import DEMO_ACCOUNT, seed_demo_account
 from dev.in_process_job_queue import InProcessJobQueue
+from dev.processes import KEEP_ALIVE_SECONDS
 from dev.settings import DevelopmentSettings
 from pawcours.application import create_app
 
@@ -53,7 +54,13 @@ def run_server(settings: DevelopmentSettings) -> None:
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )
-    uvicorn.run(app, host=settings.api_host, port=settings.api_port, timeout_graceful_shutdown=2)
+    uvicorn.run(
+        app,
+        host=settings.api_host,
+        port=settings.api_port,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_graceful_shutdown=2,
+    )
 
 
 def main() -> None:

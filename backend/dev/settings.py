@@ -5,11 +5,11 @@ from pydantic import Field, HttpUrl, SecretStr
 
 from pawcours.settings import DATABASE_URL_PATTERN, ApiSettings
 
+DEFAULT_DATABASE_URL = "postgresql://localhost:5432/pawcours_dev"
+
 
 class DevelopmentSettings(ApiSettings):
-    database_url: str = Field(
-        default="postgresql://localhost:5432/pawcours_dev", pattern=DATABASE_URL_PATTERN
-    )
+    database_url: str = Field(default=DEFAULT_DATABASE_URL, pattern=DATABASE_URL_PATTERN)
     public_base_url: HttpUrl = HttpUrl("http://localhost:8081")
     # A restart invalidates only access tokens, which the app renews with its refresh token.
     secret_key: SecretStr = SecretStr(secrets.token_hex(32))

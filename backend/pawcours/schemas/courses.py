@@ -46,7 +46,8 @@ class Course(ApiModel):
     active_set: SetNumber
     obstacles: list[Obstacle] = Field(max_length=limits.MAX_OBSTACLES)
     number_sets: list[NumberSet] = Field(max_length=limits.MAX_NUMBER_SETS)
-    paths: list[CoursePath]
+    # fail_fast: the list has no maximum length, so its errors would be unbounded.
+    paths: list[CoursePath] = Field(fail_fast=True)
     rules: CourseRules = DEFAULT_RULES
     underlay_course_id: UUID | None = None
     edited_at: Timestamp | None = Field(default=None, description="Device time of the last edit.")

@@ -1,0 +1,123 @@
+from unittest.mock import ANY
+from uuid import uuid4
+
+from tests.support.courses import DELETED_AT, build_course, build_image, build_number_set
+from tests.support.devices import get_error
+
+
+def test_owner_lists_a_link_with_its_public_url(device, course):
+    token = device.create_share_token(course, "crew")
+
+    links = device.send("GET", f"/courses/{course['id']}/shares").json()
+
+    url = f"https://pawcours.example/s/{token}"
+    assert links == [{"kind": "crew", "token": token, "url": url, "createdAt": ANY}]
+
+
+def test_creating_a_link_twice_returns_the_same_token(device, course):
+    assert device.create_share_token(course) == device.create_share_token(course)
+
+
+def test_deleted_course_cannot_be_shared(device, course):
+    device.put_course(course, deletedAt=DELETED_AT)
+
+    response = device.send("PUT", f"/courses/{course['id']}/shares/full")
+
+    assert get_error(response) == (404, "course_not_found")
+
+
+def test_full_link_returns_the_course_without_owner_sync_or_underlay_data(client, device):
+    course = build_course(numberSets=[build_number_set("ab")], underlayCourseId=str(uuid4()))
+    device.put_course(course)
+
+    response = client.get(f"/shares/{device.create_share_token(course)}")
+
+    assert response.json() == {"kind": "full", "course": {**course, "underlayCourseId": None}}
+
+
+def test_crew_link_returns_only_the_layout(client, device):
+    course = device.create_course(title="Final", numberSets=[build_number_set("ab")])
+
+    response = client.get(f"/shares/{device.create_share_token(course, 'crew')}")
+
+    layout = {"title": "Final", "units": "m", "width": 40, "length": 20, "obstacles": [ANY, ANY]}
+    assert response.json() == {"kind": "crew", "layout": layout}
+
+
+def test_link_shows_later_edits(client, device, course):
+    token = device.create_share_token(course)
+
+    device.put_course(course, title="Edited")
+
+    assert client.get(f"/shares/{token}").json()["course"]["title"] == "Edited"
+
+
+def test_shared_course_is_not_cached(client, device, course):
+    response = client.get(f"/shares/{device.create_share_token(course)}")
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
+def test_revocation_ends_only_the_link_of_that_kind(client, device, course):
+    full_token = device.create_share_token(course, "full")
+    crew_token = device.create_share_token(course, "crew")
+
+    device.send("DELETE", f"/courses/{course['id']}/shares/full")
+
+    assert get_error(client.get(f"/shares/{full_token}")) == (404, "share_not_found")
+    assert client.get(f"/shares/{full_token}/preview.png").status_code == 404
+    assert client.get(f"/shares/{crew_token}").status_code == 200
+
+
+def test_course_deletion_ends_the_link(client, device, course):
+    token = device.create_share_token(course)
+
+    device.put_course(course, deletedAt=DELETED_AT)
+
+    assert get_error(client.get(f"/shares/{token}")) == (404, "share_not_found")
+
+
+def test_restoring_a_course_does_not_revive_its_link(client, device, course):
+    token = device.create_share_token(course)
+    deleted_course = device.put_course(course, deletedAt=DELETED_AT).json()
+
+    device.put_course(deleted_course, deletedAt=None).raise_for_status()
+
+    assert get_error(client.get(f"/shares/{token}")) == (404, "share_not_found")
+
+
+def test_account_deletion_ends_the_link(client, device, course):
+    token = device.create_share_token(course)
+
+    device.delete_account()
+
+    assert get_error(client.get(f"/shares/{token}")) == (404, "share_not_found")
+
+
+def test_token_containing_nul_is_not_found(client):
+    assert get_error(client.get("/shares/a%00b")) == (404, "share_not_found")
+
+
+def test_preview_of_a_full_link_is_the_thumbnail(client, device, course):
+    device.put_thumbnail(course, build_image())
+
+    response = client.get(f"/shares/{device.create_share_token(course)}/preview.png")
+
+    assert response.content == build_image()
+
+
+def test_preview_without_a_thumbnail_is_the_app_icon(client, device, course):
+    token = device.create_share_token(course)
+
+    response = client.get(f"/shares/{token}/preview.png", follow_redirects=False)
+
+    assert response.headers["Location"] == "https://pawcours.example/icon.png"
+
+
+def test_preview_of_a_crew_link_is_never_the_thumbnail(client, device, course):
+    device.put_thumbnail(course, build_image())
+    token = device.create_share_token(course, "crew")
+
+    response = client.get(f"/shares/{token}/preview.png", follow_redirects=False)
+
+    assert response.headers["Location"] == "https://pawcours.example/icon.png"
