@@ -75,16 +75,16 @@ function findRoute(from: Passage, to: Passage, ring: RingSize): Route {
   const stages: { maxLeadLength: number; listRoutes: (ends: RouteEnds) => Route[] }[] = [
     { maxLeadLength: fullLeadLength, listRoutes: listDirectRoutes },
     {
+      maxLeadLength: SHORT_LEAD_LENGTH,
+      listRoutes: (ends) => [...listDirectRoutes(ends), ...listTightRoutes(ends)],
+    },
+    {
       maxLeadLength: fullLeadLength,
       listRoutes: (ends) => [
         ...listTurnaroundRoutes(ends),
         ...listDetourRoutes(ends, startKeepOut),
         ...listDetourRoutes(ends, endKeepOut),
       ],
-    },
-    {
-      maxLeadLength: SHORT_LEAD_LENGTH,
-      listRoutes: (ends) => [...listDirectRoutes(ends), ...listTightRoutes(ends)],
     },
   ];
 

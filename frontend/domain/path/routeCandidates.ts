@@ -17,9 +17,9 @@ export type RouteEnds = { start: Pose; end: Pose; startTurnSigns: TurnSign[] };
 
 export const BOTH_TURN_SIGNS: TurnSign[] = [1, -1];
 
-/** Turn radii in metres. The tight one is used only where a wrap has no room. */
+/** Turn radii in metres. The tight ones are used only where a wrap has no room. */
 const WRAP_RADIUS = 0.95;
-const TIGHT_RADIUS = 0.45;
+const TIGHT_RADII = [0.7, 0.4];
 const MAX_RADIUS = 12;
 
 /** A turn of 180° gets the wrap radius, 90° about 2.7 m and 45° about 7.6 m. */
@@ -108,11 +108,13 @@ export function listDirectRoutes(ends: RouteEnds): Route[] {
 
 /** Lists arc-line-arc routes with a tight turn at one end or both. */
 export function listTightRoutes(ends: RouteEnds): Route[] {
-  return collectRoutes(ends, (startSign, endSign) => [
-    connectEnds(ends, startSign, TIGHT_RADIUS, endSign, WRAP_RADIUS),
-    connectEnds(ends, startSign, WRAP_RADIUS, endSign, TIGHT_RADIUS),
-    connectEnds(ends, startSign, TIGHT_RADIUS, endSign, TIGHT_RADIUS),
-  ]);
+  return collectRoutes(ends, (startSign, endSign) =>
+    TIGHT_RADII.flatMap((radius) => [
+      connectEnds(ends, startSign, radius, endSign, WRAP_RADIUS),
+      connectEnds(ends, startSign, WRAP_RADIUS, endSign, radius),
+      connectEnds(ends, startSign, radius, endSign, radius),
+    ]),
+  );
 }
 
 function listRoutesVia(ends: RouteEnds, circles: Omit<TurnCircle, 'turnSign'>[]): Route[] {

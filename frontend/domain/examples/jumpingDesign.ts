@@ -1,0 +1,32 @@
+import type { ExampleDesign } from './types';
+
+export const JUMPING_DESIGN: ExampleDesign = {
+  width: 40,
+  length: 24,
+  grade: '3',
+  height: 40,
+  ruleSet: 'fciJumping',
+  speed: 4.4,
+  obstacles: [
+    { kind: 'start', x: 37.5, y: 2.5, rotation: 165 },
+    { kind: 'jump', x: 35, y: 3, rotation: 165, numbers: { 1: 'entry' } },
+    { kind: 'longJump', x: 27.5, y: 5, rotation: 160, numbers: { 2: 'entry' } },
+    { kind: 'jump', x: 21, y: 8.5, rotation: 120, numbers: { 3: 'entry', 10: 'entry' } },
+    { kind: 'jump', x: 15.5, y: 13, rotation: 135, numbers: { 4: 'entry' } },
+    { kind: 'jump', x: 10.5, y: 18.5, rotation: 150, numbers: { 5: 'entry' } },
+    { kind: 'tunnel', x: 3, y: 18, rotation: 250, curve: 140, numbers: { 6: 'entry' } },
+    { kind: 'jump', x: 8, y: 11, rotation: 275, numbers: { 7: 'entry' } },
+    { kind: 'jump', x: 4.5, y: 5.5, rotation: 205, numbers: { 8: 'entry' } },
+    { kind: 'weaves', x: 15, y: 3, rotation: 0, numbers: { 9: 'entry' } },
+    { kind: 'wall', x: 20.5, y: 15, rotation: 105, numbers: { 11: 'entry' } },
+    { kind: 'jump', x: 16.5, y: 19.5, rotation: 170, numbers: { 12: 'entry' } },
+    { kind: 'jump', x: 24, y: 21, rotation: 0, numbers: { 13: 'entry' } },
+    { kind: 'oxer', x: 30.5, y: 21, rotation: 0, numbers: { 14: 'entry' } },
+    { kind: 'tunnel', x: 38, y: 19, rotation: 275, curve: -160, numbers: { 15: 'entry' } },
+    { kind: 'jump', x: 30.5, y: 15.5, rotation: 195, numbers: { 16: 'entry' } },
+    { kind: 'jump', x: 24.5, y: 12.5, rotation: 235, numbers: { 17: 'entry' } },
+    { kind: 'tyre', x: 30.5, y: 10, rotation: 350, numbers: { 18: 'entry' } },
+    { kind: 'jump', x: 36.5, y: 9, rotation: 350, numbers: { 19: 'entry' } },
+    { kind: 'finish', x: 38.5, y: 8.6, rotation: 350 },
+  ],
+};
