@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 
-import { DEFAULT_MEASURING_ORIGIN } from '@/domain/build/measuringOrigin';
 import type { ViewSize } from '@/domain/camera/projection';
 
 import RulerLayer from './layers/RulerLayer';
 import MapContent, { type MapContentProps } from './MapContent';
 import { fitMap } from './mapLayout';
+import { useMapScene } from './scene/useMapScene';
 
 type Props = MapContentProps & ViewSize;
 
 /** A fitted map with rulers, from (0, 0) to (`width`, `height`) of an enclosing Svg. */
 export default function CourseMapGroup({ width, height, ...contentProps }: Props): ReactElement {
-  const { course, symbolScale, rulerOrigin = DEFAULT_MEASURING_ORIGIN } = contentProps;
+  const { course, symbolScale, rulerOrigin } = contentProps;
   const viewSize = { width, height };
   const projection = fitMap(course, viewSize, { symbolScale });
+  const scene = useMapScene(contentProps, projection);
 
   return (
     <G>
@@ -27,7 +28,7 @@ export default function CourseMapGroup({ width, height, ...contentProps }: Props
         viewSize={viewSize}
         symbolScale={symbolScale}
       />
-      <MapContent {...contentProps} projection={projection} />
+      <MapContent {...contentProps} scene={scene} />
     </G>
   );
 }

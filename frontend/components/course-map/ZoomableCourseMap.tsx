@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
-import { DEFAULT_MEASURING_ORIGIN } from '@/domain/build/measuringOrigin';
 import { unprojectPoint, type ViewSize } from '@/domain/camera/projection';
-import type { Point } from '@/domain/course/types';
-import { findObstaclesNearPoint } from '@/domain/obstacles/findObstaclesNearPoint';
+import type { Point, RingSize } from '@/domain/course/types';
 
 import CameraControls from './camera/CameraControls';
 import CameraGroup from './camera/CameraGroup';
@@ -16,11 +14,15 @@ import { useCameraGesture } from './camera/useCameraGesture';
 import { useMapCamera } from './camera/useMapCamera';
 import MapContent, { type MapContentProps } from './MapContent';
 import MapSvg from './MapSvg';
+import { findTapTarget } from './scene/findTapTarget';
+import { useMapScene } from './scene/useMapScene';
 import { useMapDescription } from './useMapDescription';
 
 type Props = MapContentProps & {
-  /** Called with the nearest obstacle within reach of a tap. */
-  onPressObstacle?: (obstacleId: string) => void;
+  /** The area that the fitted view shows, from ring coordinate (0, 0). By default it is the ring. */
+  fitSize?: RingSize;
+  /** Called for a tap on an obstacle, or on one of its numbers. */
+  onPressObstacle?: (obstacleId: string, number?: number) => void;
   /** Called on every tap. `touchRadius` is the reach of a finger, in metres. */
   onPressPoint?: (point: Point, touchRadius: number) => void;
 };
@@ -36,15 +38,17 @@ export default function ZoomableCourseMap(props: Props): ReactElement {
 
 function MeasuredMap({
   viewSize,
+  fitSize,
   onPressObstacle,
   onPressPoint,
   ...contentProps
 }: Props & { viewSize: ViewSize }): ReactElement {
-  const { course, rulerOrigin = DEFAULT_MEASURING_ORIGIN } = contentProps;
+  const { course, rulerOrigin } = contentProps;
   const description = useMapDescription(course);
-  const camera = useMapCamera(course, viewSize, false);
+  const camera = useMapCamera(fitSize ?? course, viewSize, false);
   const cameraGesture = useCameraGesture(camera);
   const { projection } = camera;
+  const scene = useMapScene(contentProps, projection);
 
   const tapGesture = Gesture.Tap()
     .withTestId('map-tap')
@@ -52,10 +56,9 @@ function MeasuredMap({
     .maxDistance(DRAG_THRESHOLD)
     .onStart(({ x, y }) => {
       const point = unprojectPoint(projection, { screenX: x, screenY: y });
-      const touchRadius = getTouchRadius(projection);
-      const [obstacle] = findObstaclesNearPoint(course.obstacles, point, touchRadius);
-      if (obstacle) onPressObstacle?.(obstacle.id);
-      onPressPoint?.(point, touchRadius);
+      const target = findTapTarget(scene, point);
+      if (target) onPressObstacle?.(target.obstacleId, target.number);
+      onPressPoint?.(point, getTouchRadius(projection));
     });
 
   return (
@@ -67,7 +70,7 @@ function MeasuredMap({
       >
         <MapSvg {...viewSize}>
           <CameraGroup camera={camera}>
-            <MapContent {...contentProps} projection={projection} />
+            <MapContent {...contentProps} scene={scene} />
           </CameraGroup>
           <LiveRulers
             width={course.width}

@@ -9,7 +9,7 @@ import RulerLayer from '../layers/RulerLayer';
 import { applyCamera } from './cameraMath';
 import type { MapCamera } from './useMapCamera';
 
-type Props = RingSize & { units: Units; rulerOrigin: MeasuringOrigin; camera: MapCamera };
+type Props = RingSize & { units: Units; rulerOrigin?: MeasuringOrigin; camera: MapCamera };
 
 /** The only part of a map that React renders during a pan or zoom. */
 export default function LiveRulers({ camera, ...rulerProps }: Props): ReactElement {

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { MAP_COLORS } from '@/constants/theme';
-import { getMeasuringAxes, type MeasuringOrigin } from '@/domain/build/measuringOrigin';
+import {
+  DEFAULT_MEASURING_ORIGIN,
+  getMeasuringAxes,
+  type MeasuringOrigin,
+} from '@/domain/build/measuringOrigin';
 import { GRID_STEPS, listTicks } from '@/domain/camera/axisTicks';
 import type { Projection } from '@/domain/camera/projection';
 import type { Point, RingSize, Units } from '@/domain/course/types';
@@ -34,7 +38,7 @@ export type MapVariant = keyof typeof RING_COLORS;
 
 type Props = RingSize & {
   units: Units;
-  rulerOrigin: MeasuringOrigin;
+  rulerOrigin?: MeasuringOrigin;
   projection: Projection;
   symbolScale?: number;
   variant?: MapVariant;
@@ -71,7 +75,7 @@ export default function RingLayer({
   width,
   length,
   units,
-  rulerOrigin,
+  rulerOrigin = DEFAULT_MEASURING_ORIGIN,
   projection,
   symbolScale = 1,
   variant = 'screen',
@@ -89,7 +93,7 @@ export default function RingLayer({
   ]);
 
   return (
-    <G transform={getPathTransform(projection)}>
+    <G testID="map-ring" transform={getPathTransform(projection)}>
       <Path d={outline} fill={colors.ground} />
       {(['minor', 'major'] as const).map((level) => (
         <Path

@@ -3,7 +3,11 @@ import { G, Rect } from 'react-native-svg';
 
 import { useFormatters } from '@/components/useFormatters';
 import { COLORS } from '@/constants/theme';
-import { getMeasuringAxes, type MeasuringOrigin } from '@/domain/build/measuringOrigin';
+import {
+  DEFAULT_MEASURING_ORIGIN,
+  getMeasuringAxes,
+  type MeasuringOrigin,
+} from '@/domain/build/measuringOrigin';
 import { listRulerTicks } from '@/domain/camera/axisTicks';
 import {
   projectPoint,
@@ -21,7 +25,7 @@ const MIN_TICK_SPACING = 36;
 
 type Props = RingSize & {
   units: Units;
-  rulerOrigin: MeasuringOrigin;
+  rulerOrigin?: MeasuringOrigin;
   projection: Projection;
   viewSize: ViewSize;
   symbolScale?: number;
@@ -32,7 +36,7 @@ export default function RulerLayer({
   width,
   length,
   units,
-  rulerOrigin,
+  rulerOrigin = DEFAULT_MEASURING_ORIGIN,
   projection,
   viewSize,
   symbolScale = 1,

@@ -1,0 +1,49 @@
+import { DEFAULT_MEASURING_ORIGIN, type MeasuringOrigin } from '@/domain/build/measuringOrigin';
+import type { Projection } from '@/domain/camera/projection';
+import type { Course, PathKind } from '@/domain/course/types';
+
+import { buildMapScene } from './buildMapScene';
+import type { MapScene } from './types';
+import { useMapTexts } from './useMapTexts';
+
+const ALL_PATHS = { dog: true, handler: true, judge: true };
+const NO_LEGS: number[] = [];
+
+export type MapSceneProps = {
+  course: Course;
+  /** The number set shown: by default the active one, and none if null. */
+  setNo?: number | null;
+  visiblePaths?: Record<PathKind, boolean>;
+  showLegLengths?: boolean;
+  /** The legs from these numbers show their length even without `showLegLengths`. */
+  measuredLegs?: number[];
+  showCoordinates?: boolean;
+  /** Scales text, line widths and margins. Obstacles are always to scale. */
+  symbolScale?: number;
+  rulerOrigin?: MeasuringOrigin;
+};
+
+export function useMapScene(
+  {
+    course,
+    setNo,
+    visiblePaths = ALL_PATHS,
+    showLegLengths = false,
+    measuredLegs = NO_LEGS,
+    showCoordinates = false,
+    symbolScale = 1,
+    rulerOrigin = DEFAULT_MEASURING_ORIGIN,
+  }: MapSceneProps,
+  projection: Projection,
+): MapScene {
+  const texts = useMapTexts(course, rulerOrigin);
+  return buildMapScene(course, {
+    setNo: setNo === undefined ? course.activeSet : setNo,
+    visiblePaths,
+    measuredLegs: showLegLengths ? 'all' : measuredLegs,
+    showCoordinates,
+    projection,
+    symbolScale,
+    texts,
+  });
+}

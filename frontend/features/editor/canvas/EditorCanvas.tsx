@@ -1,0 +1,108 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import CameraControls from '@/components/course-map/camera/CameraControls';
+import CameraGroup from '@/components/course-map/camera/CameraGroup';
+import { FITTED_CAMERA, isSameCamera } from '@/components/course-map/camera/cameraMath';
+import LiveRulers from '@/components/course-map/camera/LiveRulers';
+import MapViewport from '@/components/course-map/camera/MapViewport';
+import MeasuredView from '@/components/course-map/camera/MeasuredView';
+import { useMapCamera } from '@/components/course-map/camera/useMapCamera';
+import MapSvg from '@/components/course-map/MapSvg';
+import { useMapDescription } from '@/components/course-map/useMapDescription';
+import IconButton from '@/components/IconButton';
+import { useServices } from '@/context/ServicesContext';
+import type { ViewSize } from '@/domain/camera/projection';
+
+import { useEditorStore, useEditorStoreApi } from '../store/useEditorStore';
+import { createCanvasController } from './createCanvasController';
+import CommittedLayer from './layers/CommittedLayer';
+import FeedbackLayer from './layers/FeedbackLayer';
+import LiveLayer from './layers/LiveLayer';
+import { useCanvasGesture } from './useCanvasGesture';
+import { useEditorScene } from './useEditorScene';
+
+/** The editable map of the course in the editor store. It fills its parent. */
+export default function EditorCanvas(): ReactElement {
+  return (
+    <MeasuredView testID="editor-canvas">
+      {(viewSize) => <MeasuredCanvas viewSize={viewSize} />}
+    </MeasuredView>
+  );
+}
+
+function MeasuredCanvas({ viewSize }: { viewSize: ViewSize }): ReactElement {
+  const { t } = useTranslation();
+  const { playHaptic, desktopInput } = useServices();
+  const store = useEditorStoreApi();
+  const course = useEditorStore((state) => state.course);
+  const isViewRotated = useEditorStore((state) => state.isViewRotated);
+  const toggleViewRotation = useEditorStore((state) => state.toggleViewRotation);
+  const description = useMapDescription(course);
+  const camera = useMapCamera(course, viewSize, isViewRotated);
+  const scene = useEditorScene(camera.projection);
+
+  const [isPanToolSelected, setPanToolSelected] = useState(false);
+  const hasPanTool = desktopInput !== null && !isSameCamera(camera.settledCamera, FITTED_CAMERA);
+  const isPanToolActive = hasPanTool && isPanToolSelected;
+
+  const [controller] = useState(() => createCanvasController(store, playHaptic));
+  const gesture = useCanvasGesture({ controller, camera, scene, isPanToolActive });
+
+  const { setCamera } = camera;
+  useEffect(
+    () =>
+      store.subscribe((state, previous) => {
+        const hasNewFinding =
+          state.highlightedFinding && state.highlightedFinding !== previous.highlightedFinding;
+        if (hasNewFinding || state.isViewRotated !== previous.isViewRotated)
+          setCamera(FITTED_CAMERA);
+      }),
+    [store, setCamera],
+  );
+
+  // Android redraws a whole Svg on any change, so whatever a drag changes has an Svg of its own.
+  return (
+    <>
+      <MapViewport camera={camera} gesture={gesture} description={description}>
+        <MapSvg {...viewSize}>
+          <CameraGroup camera={camera}>
+            <CommittedLayer scene={scene} />
+          </CameraGroup>
+          <LiveRulers
+            width={course.width}
+            length={course.length}
+            units={course.units}
+            camera={camera}
+          />
+        </MapSvg>
+        <MapSvg {...viewSize} style={StyleSheet.absoluteFill}>
+          <CameraGroup camera={camera}>
+            <LiveLayer scene={scene} />
+            <FeedbackLayer
+              feedbackStore={controller.feedbackStore}
+              options={scene.options}
+              viewWidth={viewSize.width}
+            />
+          </CameraGroup>
+        </MapSvg>
+      </MapViewport>
+      <CameraControls camera={camera}>
+        <IconButton
+          icon={isViewRotated ? 'phone-landscape-outline' : 'phone-portrait-outline'}
+          label={t('map.turnView')}
+          onPress={toggleViewRotation}
+        />
+        {hasPanTool && (
+          <IconButton
+            icon={isPanToolActive ? 'hand-left' : 'hand-left-outline'}
+            label={t(isPanToolActive ? 'map.stopMovingView' : 'map.moveView')}
+            variant={isPanToolActive ? 'primary' : 'outlined'}
+            onPress={() => setPanToolSelected(!isPanToolSelected)}
+          />
+        )}
+      </CameraControls>
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { MapScene } from '@/components/course-map/scene/types';
+import { unprojectPoint, type Projection, type ScreenPoint } from '@/domain/camera/projection';
+import type { Point } from '@/domain/course/types';
+
+import type { EditorState } from '../store/editorState';
+import { createDragGesture } from './gestures/createDragGesture';
+import { applyTap } from './gestures/tapGesture';
+import type { DragFeedback, DragGesture } from './gestures/types';
+
+/** `pointer` is the finger's position. The state is null outside a drag. */
+export type FeedbackStore = StoreApi<(DragFeedback & { pointer: Point }) | null>;
+
+/** Turns the events of one pointer into edits. It has no dependency on React or native code. */
+export type CanvasController = {
+  feedbackStore: FeedbackStore;
+  pressPointer: (position: ScreenPoint, projection: Projection) => void;
+  /** Ends a press that did not move. */
+  tapPointer: (scene: MapScene) => void;
+  /** Turns the press into a drag. Returns false if the drag edits nothing. */
+  startDrag: () => boolean;
+  updateDrag: (position: ScreenPoint) => void;
+  finishDrag: () => void;
+  /** Reverts a drag in progress and ignores the pointer until its next press. */
+  cancelPointer: () => void;
+};
+
+type Press = { point: Point; projection: Projection };
+
+type Drag = { gesture: DragGesture; projection: Projection; initialState: EditorState };
+
+export function createCanvasController(
+  store: StoreApi<EditorState>,
+  playHaptic: () => void,
+): CanvasController {
+  const feedbackStore: FeedbackStore = createStore(() => null);
+  let press: Press | null = null;
+  let drag: Drag | null = null;
+
+  function pressPointer(position: ScreenPoint, projection: Projection): void {
+    press = { point: unprojectPoint(projection, position), projection };
+  }
+
+  function tapPointer(scene: MapScene): void {
+    if (!press) return;
+    const { point, projection } = press;
+    press = null;
+    applyTap({ editor: store.getState(), projection, playHaptic }, point, scene);
+  }
+
+  function startDrag(): boolean {
+    if (!press) return false;
+    const { point, projection } = press;
+    press = null;
+    const editor = store.getState();
+    const gesture = createDragGesture({ editor, projection, playHaptic }, point);
+    if (!gesture) return false;
+    drag = { gesture, projection, initialState: editor };
+    editor.beginGesture();
+    return true;
+  }
+
+  function updateDrag(position: ScreenPoint): void {
+    if (!drag) return;
+    const pointer = unprojectPoint(drag.projection, position);
+    feedbackStore.setState({ ...drag.gesture.update(pointer), pointer }, true);
+  }
+
+  function clearDrag(): void {
+    drag = null;
+    feedbackStore.setState(null, true);
+  }
+
+  function finishDrag(): void {
+    if (!drag) return;
+    store.getState().commitGesture();
+    drag.gesture.finish?.();
+    clearDrag();
+  }
+
+  function cancelPointer(): void {
+    press = null;
+    if (!drag) return;
+    const { selectedIds, selectedNumber, selectedControlPointIndex } = drag.initialState;
+    store.setState({ selectedIds, selectedNumber, selectedControlPointIndex });
+    store.getState().cancelGesture();
+    clearDrag();
+  }
+
+  return {
+    feedbackStore,
+    pressPointer,
+    tapPointer,
+    startDrag,
+    updateDrag,
+    finishDrag,
+    cancelPointer,
+  };
+}

@@ -1,0 +1,44 @@
+import type { Point } from '@/domain/course/types';
+import { findObstacles } from '@/domain/editing/findObstacles';
+import { getSelectionCentroid, rotateObstacles } from '@/domain/editing/transformObstacles';
+import { getAngleDifference, normalizeAngle } from '@/domain/geometry/angle';
+import { getHeading, rotatePoint } from '@/domain/geometry/vector';
+
+import type { SelectionHandle } from '../selectionHandles';
+import { createSnapReporter, findSnapValue } from './snapping';
+import type { DragFeedback, DragGesture, GestureContext } from './types';
+
+const SNAP_STEP_DEGREES = 15;
+const SNAP_TOLERANCE_DEGREES = 3;
+
+/** Turns the selection around its centroid. One obstacle snaps by its heading, a group by its turn. */
+export function createRotateGesture(
+  { editor, playHaptic }: GestureContext,
+  startPoint: Point,
+  handle: SelectionHandle,
+): DragGesture {
+  const { selectedIds } = editor;
+  const obstacles = findObstacles(editor.course, selectedIds);
+  const pivot = getSelectionCentroid(editor.course, selectedIds);
+  const startAngle = obstacles.length === 1 ? obstacles[0].rotation : 0;
+  const reportSnap = createSnapReporter(playHaptic);
+
+  function update(point: Point): DragFeedback {
+    const freeAngle =
+      startAngle + getAngleDifference(getHeading(pivot, startPoint), getHeading(pivot, point));
+    const snappedAngle = findSnapValue(freeAngle, SNAP_STEP_DEGREES, SNAP_TOLERANCE_DEGREES);
+    reportSnap(snappedAngle);
+    const angle = snappedAngle ?? Math.round(freeAngle);
+    const turn = angle - startAngle;
+    editor.previewGesture((course) => rotateObstacles(course, selectedIds, turn));
+    return {
+      readout: {
+        type: 'angle',
+        degrees: obstacles.length === 1 ? normalizeAngle(angle) : Math.abs(turn),
+      },
+      handle: { ...handle, point: rotatePoint(handle.point, pivot, turn) },
+    };
+  }
+
+  return { update };
+}

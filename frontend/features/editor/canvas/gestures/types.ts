@@ -1,0 +1,32 @@
+import type { Projection } from '@/domain/camera/projection';
+import type { Point } from '@/domain/course/types';
+import type { StrokeKind } from '@/domain/editing/strokes';
+
+import type { EditorState } from '../../store/editorState';
+import type { SelectionHandle } from '../selectionHandles';
+
+/** The line that the finger has drawn. */
+export type Trace = { type: 'lasso' | 'erase' | StrokeKind; points: Point[] };
+
+/** A value shown above the finger. */
+export type Readout =
+  | { type: 'position'; position: Point }
+  | { type: 'angle'; degrees: number }
+  | { type: 'length'; metres: number };
+
+/** What the canvas draws for a drag, besides the previewed course. */
+export type DragFeedback = { trace?: Trace; readout?: Readout; handle?: SelectionHandle };
+
+export type DragGesture = {
+  /** Previews the result of the finger being at `point`. */
+  update: (point: Point) => DragFeedback;
+  /** Runs after the finger has lifted and the preview is committed. */
+  finish?: () => void;
+};
+
+export type GestureContext = {
+  /** The editor's state when the gesture started. */
+  editor: EditorState;
+  projection: Projection;
+  playHaptic: () => void;
+};

@@ -1,0 +1,28 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import type { MapScene } from '@/components/course-map/scene/types';
+import { useMapScene } from '@/components/course-map/scene/useMapScene';
+import type { Projection } from '@/domain/camera/projection';
+import { getEntries } from '@/domain/course/getEntries';
+
+import type { EditorState } from '../store/editorState';
+import { useEditorStore } from '../store/useEditorStore';
+
+/** Returns the legs that enter or leave the selection, and those of the highlighted finding. */
+function selectMeasuredLegs({ course, selectedIds, highlightedFinding }: EditorState): number[] {
+  const entries = getEntries(course, course.activeSet);
+  const isSelected = (index: number): boolean => selectedIds.includes(entries[index].obstacleId);
+  return entries
+    .filter((_, index) => index + 1 < entries.length && isSelected(index) !== isSelected(index + 1))
+    .map(({ number }) => number)
+    .concat(highlightedFinding?.legFromNumbers ?? []);
+}
+
+/** Returns the scene of the committed course. It does not change during a drag. */
+export function useEditorScene(projection: Projection): MapScene {
+  const course = useEditorStore((state) => state.course);
+  const visiblePaths = useEditorStore((state) => state.visiblePaths);
+  const showLegLengths = useEditorStore((state) => state.showLegLengths);
+  const measuredLegs = useEditorStore(useShallow(selectMeasuredLegs));
+  return useMapScene({ course, visiblePaths, showLegLengths, measuredLegs }, projection);
+}
