@@ -1,4 +1,6 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from that pattern. */
 import {
+  expect,
   test as baseTest,
   type BrowserContext,
   type BrowserContextOptions,
@@ -6,23 +8,36 @@ import {
 } from '@playwright/test';
 
 import { registerAccount, type Account } from './api';
+import { watchPolicyViolations } from './watchPolicyViolations';
 
 type Fixtures = {
   /** A new account with no courses. */
   account: Account;
   /** Opens a page with its own storage, like a second device. */
   openClient: (options?: BrowserContextOptions) => Promise<Page>;
+  /** Fails any test in which the site breaks its content security policy or calls another host. */
+  policyViolations: string[];
 };
 
 export const test = baseTest.extend<Fixtures>({
-  // Playwright reads a fixture's dependencies from its destructured first parameter.
-  // eslint-disable-next-line no-empty-pattern
   account: async ({}, provideFixture) => provideFixture(await registerAccount()),
 
-  async openClient({ browser }, provideFixture) {
+  async policyViolations({}, provideFixture) {
+    const violations: string[] = [];
+    await provideFixture(violations);
+    expect(violations).toEqual([]);
+  },
+
+  async context({ context, policyViolations }, provideFixture) {
+    watchPolicyViolations(context, policyViolations);
+    await provideFixture(context);
+  },
+
+  async openClient({ browser, policyViolations }, provideFixture) {
     const contexts: BrowserContext[] = [];
     await provideFixture(async (options) => {
       const context = await browser.newContext(options);
+      watchPolicyViolations(context, policyViolations);
       contexts.push(context);
       return context.newPage();
     });
@@ -30,4 +45,4 @@ export const test = baseTest.extend<Fixtures>({
   },
 });
 
-export { expect } from '@playwright/test';
+export { expect };

@@ -6,9 +6,9 @@ const FALLBACK_BASE_NAME = 'Pawcours';
 /** At four bytes a character, this stays below the usual limit of 255 bytes. */
 const MAX_BASE_NAME_LENGTH = 60;
 
-const QUOTATION_MARK_PATTERN = /["'`‘’‚“”„«»]/g;
+const QUOTATION_MARK_PATTERN = /["`“”„«»]/g;
 
-/** Characters that a file system, a file URL or a shell interprets, and invisible text controls. */
+/** Characters that a file system or a file URL interprets, and invisible text controls. */
 const UNSAFE_CHARACTER_PATTERN = /[<>:/\\|?*%#$;^~[\]{}\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g;
 
 const EDGE_PUNCTUATION_PATTERN = /^[\s.-]+|[\s.-]+$/g;

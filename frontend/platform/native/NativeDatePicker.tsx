@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
+import { formatCalendarDate, parseCalendarDate } from '@/domain/units/calendarDate';
 
 import type { DatePickerProps } from '../services';
-import { formatCalendarDate, parseCalendarDate } from './calendarDate';
 
 export default function NativeDatePicker({
   value,

@@ -1,13 +1,8 @@
-import { Orientation, printAsync } from 'expo-print';
+import { printAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
 import type { PageOrientation } from '../services';
 import { writeCacheFile } from './writeCacheFile';
-
-const A4_SIZES_IN_POINTS = {
-  portrait: { width: 595, height: 842 },
-  landscape: { width: 842, height: 595 },
-};
 
 function createPageHtml(base64Png: string): string {
   return `<!DOCTYPE html>
@@ -25,12 +20,10 @@ function isCancellation(error: unknown): boolean {
 export async function printPng(png: Uint8Array, orientation: PageOrientation): Promise<void> {
   const file = writeCacheFile('Pawcours.png', png);
   // iOS prints an image file. Android prints only PDF files and HTML.
-  const options =
-    Platform.OS === 'ios'
-      ? { uri: file.uri, orientation: Orientation[orientation] }
-      : { html: createPageHtml(await file.base64()), ...A4_SIZES_IN_POINTS[orientation] };
+  const content =
+    Platform.OS === 'ios' ? { uri: file.uri } : { html: createPageHtml(await file.base64()) };
   try {
-    await printAsync(options);
+    await printAsync({ ...content, orientation });
   } catch (error) {
     if (!isCancellation(error)) throw error;
   }
