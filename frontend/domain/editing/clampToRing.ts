@@ -1,18 +1,14 @@
 import type { Obstacle, Point, RingSize } from '@/domain/course/types';
 import { getBounds, type Bounds } from '@/domain/geometry/bounds';
 import { clamp } from '@/domain/geometry/clamp';
+import { roundPoint } from '@/domain/geometry/roundPoint';
 import { addVectors } from '@/domain/geometry/vector';
 import { getFootprint } from '@/domain/obstacles/footprint';
 
 import { EditRefusedError } from './EditRefusedError';
-import { roundPoint } from './rounding';
 
 /** Absorbs the millimetre rounding of a group that touches two opposite edges. */
 const FIT_TOLERANCE = 0.001;
-
-export function clampPointToRing({ x, y }: Point, ring: RingSize): Point {
-  return roundPoint({ x: clamp(x, 0, ring.width), y: clamp(y, 0, ring.length) });
-}
 
 export function getGroupBounds(obstacles: readonly Obstacle[]): Bounds {
   return getBounds(obstacles.flatMap((obstacle) => getFootprint(obstacle)));
@@ -49,3 +45,5 @@ export function translateWithinRing(
 export function clampToRing(obstacles: Obstacle[], ring: RingSize): Obstacle[] {
   return translateWithinRing(obstacles, { x: 0, y: 0 }, ring);
 }
+
+export { clampPointToRing } from '@/domain/geometry/clampPointToRing';

@@ -1,9 +1,10 @@
 import type { Course, Obstacle, Point } from '@/domain/course/types';
+import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
 import { getCentroid } from '@/domain/geometry/vector';
 import { mirrorTurnDirections } from '@/domain/numbering/passageOptions';
 import { roundToMillimetre } from '@/domain/units/conversion';
 
-import { clampPointToRing, clampToRing } from './clampToRing';
+import { clampToRing } from './clampToRing';
 import { findObstacles } from './findObstacles';
 import { replaceObstacles } from './replaceObstacles';
 import { roundRotation } from './rounding';

@@ -1,5 +1,6 @@
 import type { Course, Obstacle } from '@/domain/course/types';
 import { clamp } from '@/domain/geometry/clamp';
+import { roundPoint } from '@/domain/geometry/roundPoint';
 import { TUNNEL_CURVE_RANGE, TUNNEL_LENGTH_RANGE } from '@/domain/obstacles/tunnel';
 import {
   getWeaveLength,
@@ -11,7 +12,7 @@ import { roundToMillimetre } from '@/domain/units/conversion';
 import { clampToRing } from './clampToRing';
 import { findObstacle } from './findObstacles';
 import { replaceObstacles } from './replaceObstacles';
-import { roundAngle, roundPoint, roundRotation } from './rounding';
+import { roundAngle, roundRotation } from './rounding';
 
 type ShapeChanges = Partial<Record<'x' | 'y' | 'rotation' | 'length' | 'curve', number>>;
 

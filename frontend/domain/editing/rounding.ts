@@ -1,10 +1,4 @@
-import type { Point } from '@/domain/course/types';
 import { normalizeAngle } from '@/domain/geometry/angle';
-import { roundToMillimetre } from '@/domain/units/conversion';
-
-export function roundPoint({ x, y }: Point): Point {
-  return { x: roundToMillimetre(x), y: roundToMillimetre(y) };
-}
 
 /** Rounds to 0.01°, which is about a millimetre at the end of a dog walk. Never returns -0. */
 export function roundAngle(degrees: number): number {
@@ -15,3 +9,5 @@ export function roundAngle(degrees: number): number {
 export function roundRotation(degrees: number): number {
   return roundAngle(normalizeAngle(degrees)) % 360;
 }
+
+export { roundPoint } from '@/domain/geometry/roundPoint';

@@ -1,10 +1,10 @@
 import type { Course, PathKind, Point } from '@/domain/course/types';
+import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
 import { getDistanceToPolyline, getPolylineLength } from '@/domain/geometry/polyline';
+import { roundPoint } from '@/domain/geometry/roundPoint';
 import { doSegmentsCross } from '@/domain/geometry/segment';
 
-import { clampPointToRing } from './clampToRing';
 import { assertWithinLimit } from './EditRefusedError';
-import { roundPoint } from './rounding';
 import { smoothStroke } from './smoothStroke';
 
 export type StrokeKind = Exclude<PathKind, 'dog'>;

@@ -1,4 +1,5 @@
 import { getEntries } from '@/domain/course/getEntries';
+import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course } from '@/domain/course/types';
 import { assertWithinLimit } from '@/domain/editing/EditRefusedError';
 import { resetDogPath } from '@/domain/path/manualDogPath';
@@ -10,6 +11,10 @@ import { replaceEntries } from './replaceEntries';
 export function listSetNumbers(course: Course): number[] {
   const setNumbers = new Set([course.activeSet, ...course.numberSets.map(({ setNo }) => setNo)]);
   return [...setNumbers].sort((first, second) => first - second);
+}
+
+export function canAddNumberSet(course: Course): boolean {
+  return listSetNumbers(course).length < COURSE_LIMITS.numberSetCount;
 }
 
 /** Adds an empty set under the lowest free number and makes it active. */
