@@ -5,6 +5,7 @@ export type ImportRefusal =
   | {
       code:
         | 'emptyText'
+        | 'unreadableFile'
         | 'unrecognizedFormat'
         | 'unsupportedEncoding'
         | 'missingStart'

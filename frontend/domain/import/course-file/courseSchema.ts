@@ -7,11 +7,11 @@ import type { Course, RuleSetId } from '@/domain/course/types';
 import { isCalendarDate } from '@/domain/import/isCalendarDate';
 import { OBSTACLE_KINDS } from '@/domain/obstacles/obstacleSpecs';
 
+import { normalizeTimestamp } from './normalizeTimestamp';
+
 const MIN_RING_SIDE_METRES = 9.144;
 /** With the `u` flag, the range matches only unpaired surrogates. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
-const UTC_TIME_PATTERN = /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,6})?Z$/;
-const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 const RULE_SET_IDS: RuleSetId[] = [
   'none',
@@ -36,12 +36,6 @@ function createTextSchema(minLength: number, maxLength: number): v.GenericSchema
     v.minLength(minLength),
     v.maxCodePoints(maxLength),
     v.check((text) => !UNSTORABLE_CHARACTER_PATTERN.test(text)),
-  );
-}
-
-function isUtcTimestamp(text: string): boolean {
-  return (
-    isCalendarDate(text.slice(0, DATE_LENGTH)) && UTC_TIME_PATTERN.test(text.slice(DATE_LENGTH))
   );
 }
 
@@ -121,6 +115,6 @@ export const COURSE_SCHEMA = v.strictObject({
   paths: v.array(PATH_SCHEMA),
   rules: v.optional(RULES_SCHEMA, DEFAULT_COURSE_RULES),
   underlayCourseId: v.nullish(IDENTIFIER_SCHEMA, null),
-  editedAt: v.nullish(v.pipe(v.string(), v.check(isUtcTimestamp)), null),
+  editedAt: v.nullish(v.pipe(v.string(), v.transform(normalizeTimestamp), v.string()), null),
   deletedAt: v.nullish(v.string(), null),
 } satisfies Record<keyof Course, v.GenericSchema>);

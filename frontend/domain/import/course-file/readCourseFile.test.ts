@@ -54,6 +54,16 @@ test('a course marked as deleted imports as a visible course', () => {
   expect(parseCourseImport(text).courses[0].deletedAt).toBeNull();
 });
 
+test.each([
+  '2027-03-01T18:30:00Z',
+  '2027-03-02T00:00:00.000+05:30',
+  '2027-03-01 18:30:00.000000+0000',
+])('editedAt %s is converted to UTC', (editedAt) => {
+  const text = serializeCourseFile([createCourseFixture({ editedAt })]);
+
+  expect(parseCourseImport(text).courses[0].editedAt).toBe('2027-03-01T18:30:00.000Z');
+});
+
 test('a library of 2,000 courses imports whole and in order', () => {
   const titles = Array.from({ length: 2000 }, (_, index) => `Course ${index}`);
   const text = serializeCourseFile(titles.map((title) => createCourseFixture({ title })));

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import SegmentedControl from '@/components/SegmentedControl';
+import Sheet from '@/components/Sheet';
+import { useCourseRecord } from '@/features/courses/store/hooks';
+
+import CourseFilePanel from './CourseFilePanel';
+import ShareLinkPanel from './ShareLinkPanel';
+
+const TABS = ['full', 'crew', 'file'] as const;
+
+type Props = { courseId: string; onClose: () => void };
+
+export default function ShareSheet({ courseId, onClose }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('full');
+  const record = useCourseRecord(courseId);
+  if (!record) return null;
+
+  return (
+    <Sheet title={t('sharing.title', { title: record.course.title })} onClose={onClose}>
+      <SegmentedControl
+        label={t('sharing.tabsLabel')}
+        optionRole="tab"
+        options={TABS.map((value) => ({ value, label: t(`sharing.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'file' ? (
+        <CourseFilePanel course={record.course} />
+      ) : (
+        <ShareLinkPanel key={tab} record={record} kind={tab} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import Button from '@/components/Button';
+import Card from '@/components/Card';
+import ZoomableCourseMap from '@/components/course-map/ZoomableCourseMap';
+import Notice from '@/components/Notice';
+import { SPACING } from '@/constants/theme';
+import CrewScreenLayout from '@/features/build/CrewScreenLayout';
+import CourseFacts from '@/features/sharing/CourseFacts';
+
+import NumberSetTabs from './NumberSetTabs';
+import PathLegend from './PathLegend';
+import SaveCopyButton from './SaveCopyButton';
+import SharedCourseHeader from './SharedCourseHeader';
+import type { SharedCourse } from './useSharedCourse';
+
+type Props = { token: string; share: SharedCourse; onOpenBuildView: (setNo: number) => void };
+
+export default function SharedCourseOverview({
+  token,
+  share,
+  onOpenBuildView,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { kind, course } = share;
+  const [selectedSetNo, setSelectedSetNo] = useState(course.activeSet);
+  const setNumbers = course.numberSets.map((numberSet) => numberSet.setNo).sort();
+  const setNo = setNumbers.includes(selectedSetNo) ? selectedSetNo : course.activeSet;
+
+  return (
+    <CrewScreenLayout
+      ringSize={course}
+      header={<SharedCourseHeader share={share} />}
+      map={<ZoomableCourseMap course={course} setNo={setNo} />}
+      tabs={
+        setNumbers.length > 1 && (
+          <NumberSetTabs setNumbers={setNumbers} value={setNo} onChange={setSelectedSetNo} />
+        )
+      }
+    >
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {kind === 'crew' && (
+          <Notice icon="eye-off-outline" message={t('sharing.page.layoutOnly')} />
+        )}
+        <PathLegend course={course} setNo={setNo} />
+        <Card>
+          <CourseFacts course={course} setNo={setNo} />
+        </Card>
+      </ScrollView>
+      <View style={styles.footer}>
+        <Button
+          icon="hammer-outline"
+          label={t('sharing.page.build')}
+          onPress={() => onOpenBuildView(setNo)}
+        />
+        <SaveCopyButton token={token} course={{ ...course, activeSet: setNo }} />
+      </View>
+    </CrewScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  footer: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.sm },
+});

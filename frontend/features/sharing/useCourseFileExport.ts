@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/components/useToast';
+import { useServices } from '@/context/ServicesContext';
+import type { Course } from '@/domain/course/types';
+import { serializeCourseFile } from '@/domain/import/course-file/serializeCourseFile';
+import { createSafeFileName } from '@/features/export/createSafeFileName';
+
+type CourseFile = { baseName: string; courses: Course[] };
+type CourseFileExport = { exportCourseFile: (file: CourseFile) => void; isExporting: boolean };
+
+export function useCourseFileExport(): CourseFileExport {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const showToast = useToast();
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: ({ baseName, courses }: CourseFile) =>
+      files.shareFile({
+        name: createSafeFileName(baseName, 'json'),
+        mimeType: 'application/json',
+        content: serializeCourseFile(courses),
+      }),
+    onError: () => showToast(t('sharing.file.exportFailed'), { isError: true }),
+  });
+
+  return { exportCourseFile: mutate, isExporting: isPending };
+}
