@@ -45,6 +45,7 @@ export class SyncEngine {
     await store.load();
     await store.retryFailedWrites();
     if (!this.storedCursor) await this.loadCursor();
+    this.recheckConflicts();
 
     if (!this.hasLastSyncSucceeded) await this.probeServer();
     this.hasLastSyncSucceeded = false;
@@ -54,6 +55,15 @@ export class SyncEngine {
     await this.pullCourses();
     if (serverErrors.length > 0) throw serverErrors[0];
     this.hasLastSyncSucceeded = true;
+  }
+
+  /** An edit can end a conflict, for example by deleting a course that is deleted on the server. */
+  private recheckConflicts(): void {
+    const { store } = this.options;
+    for (const record of store.getRecords()) {
+      if (!record.serverCourse) continue;
+      store.putRecords(reconcileVersions(record, record.serverCourse, store.createId));
+    }
   }
 
   /**

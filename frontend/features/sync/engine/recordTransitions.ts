@@ -77,7 +77,9 @@ export function reconcileVersions(
     // Two deletes agree. The contents differ, so both stay restorable.
     return [createRecord({ ...record.course, id: createId() }, createId()), serverRecord];
   }
-  return [{ ...record, syncState: 'conflict', serverCourse }];
+  return record.serverCourse === serverCourse
+    ? []
+    : [{ ...record, syncState: 'conflict', serverCourse }];
 }
 
 /** Returns the records to store for a pulled course. */
