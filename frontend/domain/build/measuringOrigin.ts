@@ -1,8 +1,15 @@
 import type { Point, RingSize } from '@/domain/course/types';
 
 /** 'centerBaseline' is a tape along the middle of the ring, starting at its left edge. */
-export type MeasuringOrigin =
-  'bottomLeft' | 'bottomRight' | 'topLeft' | 'topRight' | 'centerBaseline';
+export const MEASURING_ORIGINS = [
+  'bottomLeft',
+  'bottomRight',
+  'topLeft',
+  'topRight',
+  'centerBaseline',
+] as const;
+
+export type MeasuringOrigin = (typeof MEASURING_ORIGINS)[number];
 
 export const DEFAULT_MEASURING_ORIGIN: MeasuringOrigin = 'bottomLeft';
 

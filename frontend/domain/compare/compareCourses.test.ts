@@ -102,7 +102,7 @@ describe('shape', () => {
   test('a tunnel that is moved and bent reports both', () => {
     const changes = compareObstacles([tunnel], [{ ...tunnel, x: 15, curve: 90 }]);
 
-    expect(changes).toMatchObject([{ status: 'moved', isReshaped: true }]);
+    expect(changes).toMatchObject([{ status: 'moved', isBendChanged: true }]);
   });
 
   test('a null length and curve equal the defaults', () => {

@@ -9,6 +9,7 @@ import {
   type SourceOnly,
   type TargetOnly,
 } from './obstaclePairing';
+import { areRingSizesEqual } from './ringSizes';
 import { exceedsAngleTolerance, exceedsLimit, exceedsPositionTolerance } from './tolerances';
 
 /** Metres. */
@@ -25,8 +26,8 @@ type PairedChange = ObstaclePair & {
   distance: number;
   /** The shortest signed turn in degrees, left positive. */
   turnAngle: number;
-  /** True if the bend or length differs. */
-  isReshaped: boolean;
+  isBendChanged: boolean;
+  isLengthChanged: boolean;
 };
 
 export type ObstacleChange =
@@ -77,15 +78,14 @@ function pairByProximity(sources: Obstacle[], targets: Obstacle[]): ObstaclePair
 function comparePair({ source, target }: ObstaclePair): PairedChange {
   const distance = getDistance(source, target);
   const turnAngle = getAngleDifference(source.rotation, target.rotation);
-  const isReshaped =
-    getObstacleLength(source) !== getObstacleLength(target) ||
-    getObstacleCurve(source) !== getObstacleCurve(target);
-  const measurements = { source, target, distance, turnAngle, isReshaped };
+  const isBendChanged = getObstacleCurve(source) !== getObstacleCurve(target);
+  const isLengthChanged = getObstacleLength(source) !== getObstacleLength(target);
+  const measurements = { source, target, distance, turnAngle, isBendChanged, isLengthChanged };
 
   if (exceedsPositionTolerance(distance) || exceedsAngleTolerance(turnAngle)) {
     return { ...measurements, status: 'moved' };
   }
-  return { ...measurements, status: isReshaped ? 'changed' : 'unchanged' };
+  return { ...measurements, status: isBendChanged || isLengthChanged ? 'changed' : 'unchanged' };
 }
 
 /**
@@ -121,7 +121,6 @@ export function compareCourses(sourceCourse: Layout, targetCourse: Layout): Cour
     changes,
     counts,
     hasObstacleDifferences: counts.unchanged < changes.length,
-    isRingResized:
-      sourceCourse.width !== targetCourse.width || sourceCourse.length !== targetCourse.length,
+    isRingResized: !areRingSizesEqual(sourceCourse, targetCourse),
   };
 }

@@ -1,3 +1,4 @@
+import { getPlacementKey } from '@/domain/build/getPlacementKey';
 import type { Obstacle } from '@/domain/course/types';
 
 export type ObstaclePair = { source: Obstacle; target: Obstacle };
@@ -10,6 +11,11 @@ export type ObstaclePairing = ObstaclePair | SourceOnly | TargetOnly;
 /** Returns the obstacle in the target course, or in the source course if it was removed. */
 export function getLatestObstacle(pairing: ObstaclePairing): Obstacle {
   return pairing.target === null ? pairing.source : pairing.target;
+}
+
+/** Identifies a pairing. The key changes when either obstacle is moved, turned or reshaped. */
+export function getPairingKey({ source, target }: ObstaclePairing): string {
+  return [source && getPlacementKey(source), target && getPlacementKey(target)].join('>');
 }
 
 /** Returns the `obstacles` that are not the `side` of any of `pairs`. */

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Chip from '@/components/Chip';
+import IconButton from '@/components/IconButton';
+import OptionSheet from '@/components/OptionSheet';
+import ScreenHeader from '@/components/ScreenHeader';
+import type { Course } from '@/domain/course/types';
+import { listSetNumbers } from '@/domain/numbering/numberSets';
+import { buildDogPath } from '@/domain/path/buildDogPath';
+
+import { useMeasuring } from './measuring/useMeasuring';
+
+type Props = {
+  course: Course;
+  setNo: number;
+  onSetChange: (setNo: number) => void;
+  onBack?: () => void;
+};
+
+export default function BuildHeader({ course, setNo, onSetChange, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatLength, openMeasuringSheet } = useMeasuring();
+  const [isSetSheetOpen, setIsSetSheetOpen] = useState(false);
+  const { totalLength } = buildDogPath(course, setNo);
+  const setOptions = listSetNumbers(course).map((value) => ({
+    value,
+    label: t('build.set', { setNo: value }),
+  }));
+
+  return (
+    <>
+      <ScreenHeader
+        title={t('build.title', { title: course.title })}
+        subtitle={
+          totalLength > 0
+            ? t('build.dogPathLength', { length: formatLength(totalLength) })
+            : undefined
+        }
+        onBack={onBack}
+      >
+        {setOptions.length > 1 && (
+          <Chip
+            label={t('build.set', { setNo })}
+            trailingIcon="chevron-down"
+            onPress={() => setIsSetSheetOpen(true)}
+          />
+        )}
+        <IconButton
+          icon="options-outline"
+          label={t('build.measuring.open')}
+          onPress={openMeasuringSheet}
+        />
+      </ScreenHeader>
+      {isSetSheetOpen && (
+        <OptionSheet
+          title={t('build.numberSet')}
+          options={setOptions}
+          value={setNo}
+          onChange={onSetChange}
+          onClose={() => setIsSetSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Chip from '@/components/Chip';
+import { listChecklistItems } from '@/domain/build/checklist';
+import type { Course } from '@/domain/course/types';
+
+import type { BuildSelection } from './buildSelection';
+import ChecklistRow from './ChecklistRow';
+import EquipmentSheet from './EquipmentSheet';
+import CoordinateHeader from './list/CoordinateHeader';
+import SelectionList from './list/SelectionList';
+import TickProgress from './ticks/TickProgress';
+import type { Ticks } from './ticks/useTicks';
+
+type Props = {
+  course: Course;
+  setNo: number;
+  ticks: Ticks;
+  selection: BuildSelection | null;
+  onSelect: (selection: BuildSelection | null) => void;
+};
+
+export default function Checklist({
+  course,
+  setNo,
+  ticks,
+  selection,
+  onSelect,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isEquipmentOpen, setIsEquipmentOpen] = useState(false);
+  const items = listChecklistItems(course, setNo);
+  const selectedIndex = items.findIndex(({ obstacle }) => obstacle.id === selection?.obstacleId);
+
+  function toggleSelection(index: number): void {
+    const { obstacle, numbers } = items[index];
+    onSelect(
+      index === selectedIndex ? null : { obstacleId: obstacle.id, number: numbers[0] ?? null },
+    );
+  }
+
+  return (
+    <>
+      <TickProgress
+        ticks={ticks}
+        label={t('build.checklist.progress', {
+          ticked: ticks.tickedKeys.size,
+          total: ticks.itemCount,
+        })}
+      >
+        <Chip
+          icon="cube-outline"
+          label={t('build.equipment.title')}
+          onPress={() => setIsEquipmentOpen(true)}
+        />
+      </TickProgress>
+      <SelectionList
+        data={items}
+        selectedIndex={selectedIndex}
+        keyExtractor={({ obstacle }) => obstacle.id}
+        renderItem={({ item, index }) => (
+          <ChecklistRow
+            item={item}
+            ticks={ticks}
+            isSelected={index === selectedIndex}
+            onPress={() => toggleSelection(index)}
+          />
+        )}
+        ListHeaderComponent={CoordinateHeader}
+      />
+      {isEquipmentOpen && (
+        <EquipmentSheet obstacles={course.obstacles} onClose={() => setIsEquipmentOpen(false)} />
+      )}
+    </>
+  );
+}

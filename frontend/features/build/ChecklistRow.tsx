@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChecklistItem } from '@/domain/build/checklist';
+import { isHeavyObstacle } from '@/domain/build/equipment';
+import { getPlacementKey } from '@/domain/build/getPlacementKey';
+
+import PositionRow from './list/PositionRow';
+import { useMeasuring } from './measuring/useMeasuring';
+import TickCheckbox from './ticks/TickCheckbox';
+import type { Ticks } from './ticks/useTicks';
+
+type Props = { item: ChecklistItem; ticks: Ticks; isSelected: boolean; onPress: () => void };
+
+export default function ChecklistRow({ item, ticks, isSelected, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatEquipment, formatPosition, labelObstacleEnds } = useMeasuring();
+  const { obstacle, numbers } = item;
+  const name = formatEquipment(obstacle);
+  const numbersLabel =
+    numbers.length > 0
+      ? t('build.checklist.numbers', { count: numbers.length, numbers: numbers.join(', ') })
+      : t('build.checklist.noNumber');
+
+  return (
+    <PositionRow
+      checkbox={
+        <TickCheckbox
+          ticks={ticks}
+          itemKey={getPlacementKey(obstacle)}
+          label={t('build.checklist.tick', { name, position: formatPosition(obstacle) })}
+        />
+      }
+      title={name}
+      caption={
+        isHeavyObstacle(obstacle) ? `${numbersLabel} · ${t('build.equipment.heavy')}` : numbersLabel
+      }
+      point={obstacle}
+      details={labelObstacleEnds(obstacle)}
+      isSelected={isSelected}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/AppText';
+import { SPACING } from '@/constants/theme';
+import { listNumberedObstacles } from '@/domain/build/listNumberedObstacles';
+import type { Course } from '@/domain/course/types';
+
+import type { BuildSelection } from './buildSelection';
+import CoordinateHeader from './list/CoordinateHeader';
+import EmptyList from './list/EmptyList';
+import SelectionList from './list/SelectionList';
+import NumberRow from './NumberRow';
+
+type Props = {
+  course: Course;
+  setNo: number;
+  selection: BuildSelection | null;
+  onSelect: (selection: BuildSelection | null) => void;
+  onOpenChecklist: () => void;
+};
+
+export default function NumberList({
+  course,
+  setNo,
+  selection,
+  onSelect,
+  onOpenChecklist,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const items = listNumberedObstacles(course, setNo);
+  const selectedIndex = items.findIndex(({ number }) => number === selection?.number);
+
+  if (items.length === 0) {
+    return (
+      <EmptyList
+        title={t('build.numbers.emptyTitle')}
+        message={t('build.numbers.emptyMessage')}
+        action={{ label: t('build.numbers.openChecklist'), onPress: onOpenChecklist }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.header}>
+        <CoordinateHeader />
+      </View>
+      <SelectionList
+        data={items}
+        selectedIndex={selectedIndex}
+        keyExtractor={({ number }) => String(number)}
+        renderItem={({ item, index }) => (
+          <NumberRow
+            item={item}
+            isSelected={index === selectedIndex}
+            onPress={() =>
+              onSelect(
+                index === selectedIndex
+                  ? null
+                  : { obstacleId: item.obstacle.id, number: item.number },
+              )
+            }
+          />
+        )}
+        ListFooterComponent={
+          <AppText variant="caption" color="textSecondary" style={styles.note}>
+            {t('build.numbers.note')}
+          </AppText>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.md },
+  note: { padding: SPACING.xs },
+});

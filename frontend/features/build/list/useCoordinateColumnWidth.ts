@@ -1,0 +1,15 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_FONT_SCALE } from '@/constants/theme';
+import type { Units } from '@/domain/course/types';
+
+import { useMeasuring } from '../measuring/useMeasuring';
+
+/** Fits "60.0" and "197.0" in the large digits, with a gap before them. */
+const COLUMN_WIDTHS: Record<Units, number> = { m: 66, ft: 74 };
+
+export function useCoordinateColumnWidth(): number {
+  const { units } = useMeasuring();
+  const { fontScale } = useWindowDimensions();
+  return COLUMN_WIDTHS[units] * Math.min(fontScale, MAX_FONT_SCALE.toolbar);
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getLatestObstacle, getPairingKey } from '@/domain/compare/obstaclePairing';
+import type { ChangeoverStep } from '@/domain/compare/planChangeover';
+import PositionRow from '@/features/build/list/PositionRow';
+import { useMeasuring } from '@/features/build/measuring/useMeasuring';
+import TickCheckbox from '@/features/build/ticks/TickCheckbox';
+import type { Ticks } from '@/features/build/ticks/useTicks';
+
+import { getSymbolColor, STEP_SYMBOLS } from '../changeStyles';
+import { describeAction, describeStep } from './describeStep';
+
+type Props = { step: ChangeoverStep; ticks: Ticks; isSelected: boolean; onPress: () => void };
+
+export default function StepRow({ step, ticks, isSelected, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const measuring = useMeasuring();
+  const obstacle = getLatestObstacle(step);
+
+  return (
+    <PositionRow
+      checkbox={
+        <TickCheckbox
+          ticks={ticks}
+          itemKey={getPairingKey(step)}
+          label={t('compare.plan.tick', { step: describeStep(step, measuring, t) })}
+        />
+      }
+      title={measuring.formatEquipment(obstacle)}
+      status={{
+        label: describeAction(step, measuring, t),
+        color: getSymbolColor(STEP_SYMBOLS[step.action]),
+      }}
+      caption={
+        step.action === 'move'
+          ? t('compare.plan.from', { position: measuring.formatPosition(step.source) })
+          : undefined
+      }
+      point={obstacle}
+      details={step.target ? measuring.labelObstacleEnds(step.target) : []}
+      isSelected={isSelected}
+      onPress={onPress}
+    />
+  );
+}
