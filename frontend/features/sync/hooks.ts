@@ -34,3 +34,9 @@ export function usePauseThumbnails(): void {
   const { thumbnailQueue } = useLibrarySync();
   useEffect(() => thumbnailQueue.pause(), [thumbnailQueue]);
 }
+
+/** Uploads this course's thumbnail next, even from the editor, so that a shared link shows it. */
+export function usePrioritizeThumbnail(courseId: string): void {
+  const { thumbnailQueue } = useLibrarySync();
+  useEffect(() => thumbnailQueue.prioritizeCourse(courseId), [courseId, thumbnailQueue]);
+}

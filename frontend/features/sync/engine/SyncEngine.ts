@@ -8,7 +8,7 @@ import type { CourseStore } from '@/features/courses/store/CourseStore';
 import type { KeyValueStorage } from '@/platform/services';
 
 import { pushCourses } from './pushCourses';
-import { applyPulledCourse } from './recordTransitions';
+import { applyPulledCourse, reconcileVersions } from './recordTransitions';
 
 const CURSOR_KEY = 'syncCursor';
 const MAX_PAGE_SIZE = 100;

@@ -29,6 +29,7 @@ export class ThumbnailQueue {
   private client: ApiClient | null = null;
   private capture: CaptureThumbnail | null = null;
   private pauseCount = 0;
+  private priorityCourseId: string | null = null;
   private isUploading = false;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private readonly failedCaptureIds = new Set<string>();
@@ -64,28 +65,45 @@ export class ThumbnailQueue {
     };
   }
 
+  /** Until the returned function is called, `courseId` goes first and ignores a pause. */
+  prioritizeCourse(courseId: string): Unsubscribe {
+    this.priorityCourseId = courseId;
+    this.scheduleUpload(CAPTURE_DELAY_MS);
+    return () => {
+      this.priorityCourseId = null;
+    };
+  }
+
   private scheduleUpload(delayMs: number): void {
     clearTimeout(this.timer);
     if (this.client) this.timer = setTimeout(() => void this.uploadNextThumbnail(), delayMs);
   }
 
-  private async uploadNextThumbnail(): Promise<void> {
-    const { client, capture } = this;
-    if (!client || !capture || this.pauseCount > 0 || this.isUploading) return;
-    const records = this.store
+  private listQueuedRecords(): CourseRecord[] {
+    return this.store
       .getRecords()
       .filter((record) => needsThumbnail(record) && !this.failedCaptureIds.has(record.course.id));
-    if (records.length === 0) return;
+  }
+
+  private findNextRecord(): CourseRecord | undefined {
+    const records = this.listQueuedRecords();
+    const priorityRecord = records.find(({ course }) => course.id === this.priorityCourseId);
+    if (priorityRecord || this.pauseCount > 0 || records.length === 0) return priorityRecord;
+    return findLastEdited(records);
+  }
+
+  private async uploadNextThumbnail(): Promise<void> {
+    const { client, capture } = this;
+    const record = this.findNextRecord();
+    if (!client || !capture || !record || this.isUploading) return;
 
     this.isUploading = true;
-    const record = findLastEdited(records);
     const png = await capture(record.course).catch(() => null);
     if (!png) this.failedCaptureIds.add(record.course.id);
     else if (this.isCurrent(record)) await this.uploadThumbnail(client, record, png);
     this.isUploading = false;
-    this.scheduleUpload(
-      records.length > MIN_BACKLOG_SIZE ? BACKLOG_CAPTURE_DELAY_MS : CAPTURE_DELAY_MS,
-    );
+    const hasBacklog = this.listQueuedRecords().length >= MIN_BACKLOG_SIZE;
+    this.scheduleUpload(hasBacklog ? BACKLOG_CAPTURE_DELAY_MS : CAPTURE_DELAY_MS);
   }
 
   private async uploadThumbnail(
