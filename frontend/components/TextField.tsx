@@ -66,7 +66,7 @@ export default function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={styles.input}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
           {...inputProps}
         />
         {trailing}
@@ -102,4 +102,8 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  multilineInput: { height: 120, textAlignVertical: 'top' },
 });
+
+/** For controls that look like a text field. */
+export const FIELD_FRAME_STYLE = styles.frame;

@@ -10,12 +10,14 @@ export type RouteParams = {
   NewCourse: undefined;
   Editor: { courseId: string };
   Properties: { courseId: string };
-  Export: { courseId: string };
+  /** `hiddenPaths` lists the path kinds hidden in the editor, separated by commas. */
+  Export: { courseId: string; hiddenPaths?: string };
   Build: { courseId: string };
   Conflict: { courseId: string };
   Compare: { sourceCourseId: string; targetCourseId: string };
   Import: undefined;
-  SharedCourse: { token: string };
+  /** `buildSetNo` opens Build mode on that number set. */
+  SharedCourse: { token: string; buildSetNo?: string };
   Settings: undefined;
   NotFound: undefined;
 };

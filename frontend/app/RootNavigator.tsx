@@ -1,0 +1,93 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RouteParams } from '@/config/routes';
+import { COLORS } from '@/constants/theme';
+import ForgotPasswordScreen from '@/features/auth/ForgotPasswordScreen';
+import ResetPasswordScreen from '@/features/auth/ResetPasswordScreen';
+import { useSession } from '@/features/auth/session/hooks';
+import SignInScreen from '@/features/auth/SignInScreen';
+import BuildScreen from '@/features/build/BuildScreen';
+import CompareScreen from '@/features/compare/CompareScreen';
+import RecentlyDeletedScreen from '@/features/courses/deleted/RecentlyDeletedScreen';
+import NewCourseScreen from '@/features/courses/forms/NewCourseScreen';
+import PropertiesScreen from '@/features/courses/forms/PropertiesScreen';
+import CourseListScreen from '@/features/courses/list/CourseListScreen';
+import EditorScreen from '@/features/editor/EditorScreen';
+import ExportScreen from '@/features/export/ExportScreen';
+import ImportScreen from '@/features/import/ImportScreen';
+import SettingsScreen from '@/features/settings/SettingsScreen';
+import SharedCourseScreen from '@/features/sharing/SharedCourseScreen';
+import ConflictScreen from '@/features/sync/ConflictScreen';
+
+import LibraryScreenLayout from './LibraryScreenLayout';
+import { LINKING } from './linking';
+import NotFoundScreen from './NotFoundScreen';
+import ScreenErrorBoundary from './ScreenErrorBoundary';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: COLORS.background },
+};
+
+/** The iOS back swipe would take over a drag on the map. */
+const MAP_SCREEN_OPTIONS = { gestureEnabled: false };
+
+export default function RootNavigator(): ReactElement | null {
+  const { t } = useTranslation();
+  const { status } = useSession();
+  if (status === 'loading') return null;
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={NAVIGATION_THEME}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+      }}
+      onReady={SplashScreen.hide}
+    >
+      <Stack.Navigator
+        // A URL opened while signed out is shown after sign-in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      >
+        {status === 'signedIn' ? (
+          <Stack.Group
+            screenLayout={({ children }) => <LibraryScreenLayout>{children}</LibraryScreenLayout>}
+          >
+            <Stack.Screen name="CourseList" component={CourseListScreen} />
+            <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+            <Stack.Screen name="NewCourse" component={NewCourseScreen} />
+            <Stack.Screen name="Editor" component={EditorScreen} options={MAP_SCREEN_OPTIONS} />
+            <Stack.Screen name="Properties" component={PropertiesScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="Build" component={BuildScreen} options={MAP_SCREEN_OPTIONS} />
+            <Stack.Screen name="Compare" component={CompareScreen} options={MAP_SCREEN_OPTIONS} />
+            <Stack.Screen name="Conflict" component={ConflictScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </Stack.Group>
+        ) : (
+          <Stack.Group>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+          </Stack.Group>
+        )}
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        <Stack.Screen
+          name="SharedCourse"
+          component={SharedCourseScreen}
+          options={MAP_SCREEN_OPTIONS}
+        />
+        <Stack.Screen name="NotFound" component={NotFoundScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+/** A wrapping row of chips. */
+export default function ChipGroup({ style, ...viewProps }: ViewProps): ReactElement {
+  return <View style={[styles.group, style]} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

@@ -1,0 +1,13 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { flushUpdates } from './renderApp';
+
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await flushUpdates();
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
+}

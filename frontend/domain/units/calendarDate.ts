@@ -1,0 +1,13 @@
+/** Converts `YYYY-MM-DD` to local noon, which no daylight saving change moves to another day. */
+export function parseCalendarDate(calendarDate: string): Date {
+  const [year, month, day] = calendarDate.split('-').map(Number);
+  return new Date(year, month - 1, day, 12);
+}
+
+/** Returns the local day of `date` as `YYYY-MM-DD`. */
+export function formatCalendarDate(date: Date): string {
+  const year = String(date.getFullYear()).padStart(4, '0');
+  const month = String(date.getMonth() + 1).padStart(2, '0');
+  const day = String(date.getDate()).padStart(2, '0');
+  return `${year}-${month}-${day}`;
+}

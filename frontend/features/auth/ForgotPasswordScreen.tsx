@@ -1,0 +1,64 @@
+import { useMutation } from '@tanstack/react-query';
+import { useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import AppText from '@/components/AppText';
+import Button from '@/components/Button';
+import { getFieldProps } from '@/components/getFieldProps';
+import Notice from '@/components/Notice';
+import { useGoBack } from '@/components/useGoBack';
+
+import AuthLayout from './AuthLayout';
+import { createEmailSchema } from './credentialSchemas';
+import EmailField from './EmailField';
+import RequestErrorNotice from './RequestErrorNotice';
+import { useSessionActions } from './session/hooks';
+
+export default function ForgotPasswordScreen(): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { requestPasswordReset } = useSessionActions();
+  const request = useMutation({ mutationFn: (email: string) => requestPasswordReset({ email }) });
+  const form = useFormik({
+    initialValues: { email: '' },
+    validationSchema: object({ email: createEmailSchema(t) }),
+    onSubmit: ({ email }) => request.mutate(email.trim()),
+  });
+
+  return (
+    <AuthLayout pageTitle={t('auth.forgotPassword.title')}>
+      <AppText role="heading" variant="title">
+        {t('auth.forgotPassword.title')}
+      </AppText>
+      {request.isSuccess ? (
+        <Notice
+          tone="success"
+          icon="mail"
+          message={t('auth.forgotPassword.sent', { email: request.variables })}
+        />
+      ) : (
+        <>
+          <AppText color="textSecondary">{t('auth.forgotPassword.instructions')}</AppText>
+          <EmailField
+            {...getFieldProps(form, 'email')}
+            enterKeyHint="send"
+            onSubmitEditing={form.submitForm}
+          />
+          <RequestErrorNotice error={request.error} />
+          <Button
+            label={t('auth.forgotPassword.submit')}
+            isLoading={request.isPending}
+            onPress={form.submitForm}
+          />
+        </>
+      )}
+      <Button
+        label={t('auth.backToSignIn')}
+        variant={request.isSuccess ? 'primary' : 'link'}
+        onPress={goBack}
+      />
+    </AuthLayout>
+  );
+}

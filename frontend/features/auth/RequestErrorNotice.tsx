@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import Notice from '@/components/Notice';
+import { useErrorMessage } from '@/features/sync/useErrorMessage';
+
+type Props = { error: Error | null };
+
+export default function RequestErrorNotice({ error }: Props): ReactElement | null {
+  const getErrorMessage = useErrorMessage();
+  return error && <Notice tone="danger" message={getErrorMessage(error)} />;
+}

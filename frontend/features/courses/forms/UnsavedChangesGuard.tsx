@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ConfirmDialog from '@/components/ConfirmDialog';
+
+type Props = { hasUnsavedChanges: boolean };
+
+/** Asks before any kind of back navigation discards what the user typed. */
+export default function UnsavedChangesGuard({ hasUnsavedChanges }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  if (!blockedAction) return null;
+
+  return (
+    <ConfirmDialog
+      title={t('courses.discard.title')}
+      message={t('courses.discard.message')}
+      confirmLabel={t('courses.discard.confirm')}
+      cancelLabel={t('courses.discard.cancel')}
+      isDestructive
+      onConfirm={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import EmptyState from '@/components/EmptyState';
+import { SPACING } from '@/constants/theme';
+import type { Course } from '@/domain/course/types';
+
+import type { CourseRecord } from '../store/courseRecord';
+import CourseCard, { CARD_MARGIN } from './CourseCard';
+import type { CourseQuery } from './useCourseQuery';
+import { useListLayout } from './useListLayout';
+import { useManualSync } from './useManualSync';
+
+const FLOATING_ACTIONS_CLEARANCE = 88;
+
+type Props = {
+  query: CourseQuery;
+  isPicking: boolean;
+  pickedCourseId: string | null;
+  onPressCourse: (record: CourseRecord) => void;
+  onOpenMenu: (courseId: string) => void;
+};
+
+export default function CourseGrid({
+  query,
+  isPicking,
+  pickedCourseId,
+  onPressCourse,
+  onOpenMenu,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { cardShape, columnCount } = useListLayout();
+  const { startSync, isSyncing } = useManualSync();
+  const listRef = useRef<FlashListRef<Course>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query.searchText, query.facetSelection, query.sortOrder]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={query.matchingCourses}
+      keyExtractor={(course) => course.id}
+      numColumns={columnCount}
+      // An edited course moves to the top, where it has to come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshing={isSyncing}
+      onRefresh={startSync}
+      contentContainerStyle={styles.content}
+      renderItem={({ item: course }) => (
+        <CourseCard
+          courseId={course.id}
+          shape={cardShape}
+          isPicking={isPicking}
+          isPicked={course.id === pickedCourseId}
+          onPress={onPressCourse}
+          onOpenMenu={onOpenMenu}
+        />
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          isError
+          title={t('courses.search.noMatch')}
+          action={{ label: t('courses.search.showAll'), onPress: query.clearFilters }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: SPACING.lg - CARD_MARGIN,
+    paddingBottom: FLOATING_ACTIONS_CLEARANCE,
+  },
+});

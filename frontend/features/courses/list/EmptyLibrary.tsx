@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+
+import Button from '@/components/Button';
+import EmptyState from '@/components/EmptyState';
+import LoadingState from '@/components/LoadingState';
+import { SPACING } from '@/constants/theme';
+import { useSyncStatus } from '@/features/sync/hooks';
+
+import ExampleCourses from './ExampleCourses';
+import { useManualSync } from './useManualSync';
+
+export default function EmptyLibrary(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isAwaitingFirstSync } = useSyncStatus();
+  const { startSync, isSyncing } = useManualSync();
+  if (isAwaitingFirstSync) return <LoadingState />;
+
+  return (
+    <ScrollView
+      refreshControl={<RefreshControl refreshing={isSyncing} onRefresh={startSync} />}
+      contentContainerStyle={styles.content}
+    >
+      <View>
+        <EmptyState
+          title={t('courses.empty.title')}
+          action={{
+            label: t('courses.create'),
+            icon: 'add',
+            onPress: () => navigation.navigate('NewCourse'),
+          }}
+        />
+      </View>
+      <ExampleCourses />
+      <Button
+        label={t('courses.empty.import')}
+        variant="link"
+        onPress={() => navigation.navigate('Import')}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+  },
+});

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import Button from '@/components/Button';
+import { getFieldProps } from '@/components/getFieldProps';
+import Notice from '@/components/Notice';
+import PasswordField from '@/components/PasswordField';
+import Sheet from '@/components/Sheet';
+import { useToast } from '@/components/useToast';
+import {
+  createCurrentPasswordSchema,
+  createNewPasswordSchema,
+} from '@/features/auth/credentialSchemas';
+import NewPasswordField from '@/features/auth/NewPasswordField';
+import RequestErrorNotice from '@/features/auth/RequestErrorNotice';
+import { useSessionActions } from '@/features/auth/session/hooks';
+
+type Props = { onClose: () => void };
+
+export default function ChangePasswordSheet({ onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { changePassword } = useSessionActions();
+
+  const request = useMutation({
+    mutationFn: changePassword,
+    onSuccess: () => {
+      onClose();
+      showToast(t('settings.changePassword.saved'));
+    },
+  });
+
+  const form = useFormik({
+    initialValues: { currentPassword: '', newPassword: '' },
+    validationSchema: object({
+      currentPassword: createCurrentPasswordSchema(t),
+      newPassword: createNewPasswordSchema(t),
+    }),
+    onSubmit: (values) => request.mutate(values),
+  });
+
+  const footer = (
+    <>
+      <RequestErrorNotice error={request.error} />
+      <Button
+        label={t('auth.resetPassword.submit')}
+        isLoading={request.isPending}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Sheet title={t('settings.changePassword.title')} onClose={onClose} footer={footer}>
+      <PasswordField
+        {...getFieldProps(form, 'currentPassword')}
+        label={t('settings.changePassword.currentPassword')}
+        autoComplete="current-password"
+      />
+      <NewPasswordField {...getFieldProps(form, 'newPassword')} onSubmitEditing={form.submitForm} />
+      <Notice message={t('settings.changePassword.otherDevices')} />
+    </Sheet>
+  );
+}

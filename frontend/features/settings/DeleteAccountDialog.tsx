@@ -1,0 +1,44 @@
+import { useMutation } from '@tanstack/react-query';
+import { useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import ConfirmDialog from '@/components/ConfirmDialog';
+import { getFieldProps } from '@/components/getFieldProps';
+import PasswordField from '@/components/PasswordField';
+import { createCurrentPasswordSchema } from '@/features/auth/credentialSchemas';
+import RequestErrorNotice from '@/features/auth/RequestErrorNotice';
+import { useSessionActions } from '@/features/auth/session/hooks';
+
+type Props = { onClose: () => void };
+
+export default function DeleteAccountDialog({ onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { deleteAccount } = useSessionActions();
+  const request = useMutation({ mutationFn: deleteAccount });
+  const form = useFormik({
+    initialValues: { password: '' },
+    validationSchema: object({ password: createCurrentPasswordSchema(t) }),
+    onSubmit: (values) => request.mutate(values),
+  });
+
+  return (
+    <ConfirmDialog
+      title={t('settings.deleteAccount.title')}
+      message={t('settings.deleteAccount.message')}
+      confirmLabel={t('settings.deleteAccount.confirm')}
+      isDestructive
+      isLoading={request.isPending}
+      onConfirm={form.submitForm}
+      onClose={onClose}
+    >
+      <PasswordField
+        {...getFieldProps(form, 'password')}
+        label={t('auth.password')}
+        autoComplete="current-password"
+      />
+      <RequestErrorNotice error={request.error} />
+    </ConfirmDialog>
+  );
+}
