@@ -5,7 +5,7 @@ import { getDistance, interpolatePoints } from '@/domain/geometry/vector';
 /** All in metres. */
 const JITTER_TOLERANCE = 0.12;
 const OUTPUT_TOLERANCE = 0.02;
-const MAX_CUT_DISTANCES = [0.8, 0.4, 0.2];
+const MAX_CUT_DISTANCES = [0.6, 0.3, 0.15];
 
 /** One pass of Chaikin's algorithm. `maxCutDistance` keeps long straight segments in position. */
 function cutCorners(points: Point[], maxCutDistance: number): Point[] {

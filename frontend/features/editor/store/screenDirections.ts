@@ -4,7 +4,10 @@ import { movePoint } from '@/domain/geometry/vector';
 import { convertToMetres } from '@/domain/units/conversion';
 
 export type ScreenDirection = 'left' | 'up' | 'down' | 'right';
-export type ScreenAxis = 'horizontal' | 'vertical';
+export type ScreenAxis = (typeof SCREEN_AXES)[number];
+
+export const SCREEN_AXES = ['horizontal', 'vertical'] as const;
+export const ROTATION_STEP_DEGREES = 15;
 
 const SCREEN_HEADINGS = { right: 0, up: 90, left: 180, down: 270 };
 /** The display precision and the grid spacing, in the course's units. */

@@ -35,6 +35,12 @@ export function getActiveEntries({ course }: Pick<EditorState, 'course'>): Numbe
   return getEntries(course, course.activeSet);
 }
 
+export function getSelectedEntry(state: EditorState): NumberEntry | undefined {
+  return state.selectedNumber === null
+    ? undefined
+    : getActiveEntries(state)[state.selectedNumber - 1];
+}
+
 function countControlPoints({ paths, activeSet }: Course): number {
   return paths.find(({ setNo, kind }) => setNo === activeSet && kind === 'dog')?.points.length ?? 0;
 }
