@@ -1,16 +1,10 @@
 import { memoizeByFirstArgument } from '@/domain/cache/memoizeByFirstArgument';
-import type { RingSize } from '@/domain/course/types';
+import type { Obstacle } from '@/domain/course/types';
 import { joinPolylines } from '@/domain/geometry/polyline';
 
 import { buildLeg } from './buildLeg';
-import { COURSE_CACHE_CAPACITY, ENTRY_CACHE_CAPACITY } from './cacheCapacities';
-import type { DogPath, Leg, Passage } from './types';
-
-const getLeg = memoizeByFirstArgument(
-  ENTRY_CACHE_CAPACITY,
-  (from: Passage, to: Passage, width: number, length: number): Leg =>
-    buildLeg(from, to, { width, length }),
-);
+import { COURSE_CACHE_CAPACITY } from './cacheCapacities';
+import type { CourseLayout, DogPath, Leg, Passage } from './types';
 
 /** Returns passage, leg, passage and so on, in running order. */
 export function interleaveSections(passages: Passage[], legs: Leg[]): (Passage | Leg)[] {
@@ -21,8 +15,10 @@ export function interleaveSections(passages: Passage[], legs: Leg[]): (Passage |
 
 const getDogPath = memoizeByFirstArgument(
   COURSE_CACHE_CAPACITY,
-  (passages: Passage[], width: number, length: number): DogPath => {
-    const legs = passages.slice(1).map((to, index) => getLeg(passages[index], to, width, length));
+  (passages: Passage[], width: number, length: number, obstacles: Obstacle[]): DogPath => {
+    const legs = passages
+      .slice(1)
+      .map((to, index) => buildLeg(passages[index], to, { width, length, obstacles }));
     const sections = interleaveSections(passages, legs);
     return {
       points: joinPolylines(sections.map((section) => section.points)),
@@ -32,6 +28,6 @@ const getDogPath = memoizeByFirstArgument(
   },
 );
 
-export function buildAutomaticDogPath(passages: Passage[], ring: RingSize): DogPath {
-  return getDogPath(passages, ring.width, ring.length);
+export function buildAutomaticDogPath(passages: Passage[], course: CourseLayout): DogPath {
+  return getDogPath(passages, course.width, course.length, course.obstacles);
 }

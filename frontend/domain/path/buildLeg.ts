@@ -1,109 +1,52 @@
-import type { RingSize } from '@/domain/course/types';
-import { advancePose } from '@/domain/geometry/arc';
+import { memoizeByFirstArgument } from '@/domain/cache/memoizeByFirstArgument';
+import type { Course } from '@/domain/course/types';
 import { getPolylineLength } from '@/domain/geometry/polyline';
-import { getDistance } from '@/domain/geometry/vector';
 
-import { getKeepOut } from './keepOut';
-import { getPassageSpec } from './passageSpecs';
-import { getTotalSweep, sampleRoute, type Route } from './route';
-import {
-  BOTH_TURN_SIGNS,
-  listDetourRoutes,
-  listDirectRoutes,
-  listTightRoutes,
-  listTurnaroundRoutes,
-  type RouteEnds,
-} from './routeCandidates';
-import { getShapeCost, getViolationCost, type RouteConstraints } from './routeCost';
+import { ENTRY_CACHE_CAPACITY } from './cacheCapacities';
+import { findObstructions } from './findObstructions';
+import { findAlternativeRoutes, findBestRoute } from './findRoutes';
+import { sampleRoute, type Route } from './route';
 import type { Leg, Passage } from './types';
 
-type ScoredRoute = { route: Route; cost: number; isClear: boolean };
+/** Degrees. From this turn upwards, the way round the other wing is a real choice. */
+const MIN_WRAP_SWEEP = 110;
 
-/** Metres of straight lead that remain where there is no room for an obstacle's usual lead. */
-const SHORT_LEAD_LENGTH = 0.15;
+function createLeg(from: Passage, to: Passage, route: Route): Leg {
+  // The exact entry point replaces the last sample, which carries rounding error.
+  const points = sampleRoute(from.exit, route).slice(0, -1).concat(to.points[0]);
+  return { fromNumber: from.number, points, length: getPolylineLength(points) };
+}
 
-/** A route that turns more than this many degrees in total probably has a needless loop. */
-const MAX_PLAUSIBLE_SWEEP = 400;
+const getBestLeg = memoizeByFirstArgument(
+  ENTRY_CACHE_CAPACITY,
+  (from: Passage, to: Passage, width: number, length: number): { route: Route; leg: Leg } => {
+    const route = findBestRoute(from, to, { width, length });
+    return { route, leg: createLeg(from, to, route) };
+  },
+);
 
-/** Runs `listRoutes` between the ends of the straight leads, and adds the leads to each result. */
-function listRoutesWithLeads(
+const getAlternativeLegs = memoizeByFirstArgument(
+  ENTRY_CACHE_CAPACITY,
+  (bestRoute: Route, from: Passage, to: Passage, width: number, length: number): Leg[] =>
+    findAlternativeRoutes(from, to, { width, length }, bestRoute).map((route) =>
+      createLeg(from, to, route),
+    ),
+);
+
+/**
+ * Builds the smooth line from the exit of `from` to the entry of `to`, clear of both obstacles. If a
+ * third obstacle blocks a wrap or backside, the leg goes round the other wing where that helps. Any
+ * other blocked line is a design fault, which the course checks report.
+ */
+export function buildLeg(
   from: Passage,
   to: Passage,
-  maxLeadLength: number,
-  listRoutes: (ends: RouteEnds) => Route[],
-): Route[] {
-  const [startLead, endLead] = [from, to].map(({ obstacle }) => ({
-    length: Math.min(maxLeadLength, getPassageSpec(obstacle.kind).leadLength),
-    sweep: 0,
-  }));
-  const routes = listRoutes({
-    start: advancePose(from.exit, startLead.length, 0),
-    end: advancePose(to.entry, -endLead.length, 0),
-    startTurnSigns: from.exitTurnSign === null ? BOTH_TURN_SIGNS : [from.exitTurnSign],
-  });
-  return routes.map((route) => [startLead].concat(route, endLead));
-}
-
-/** Violations are costly to measure, so routes are tried in order of shape cost until none can win. */
-function findCheapestRoute(
-  routes: Route[],
-  constraints: RouteConstraints,
-  initialBest: ScoredRoute,
-): ScoredRoute {
-  const candidates = routes
-    .map((route) => ({ route, shapeCost: getShapeCost(route) }))
-    .sort((first, second) => first.shapeCost - second.shapeCost);
-  let best = initialBest;
-  for (const { route, shapeCost } of candidates) {
-    if (shapeCost >= best.cost) break;
-    const maxViolationCost = best.cost - shapeCost;
-    const violationCost = getViolationCost(route, constraints, maxViolationCost);
-    if (violationCost < maxViolationCost) {
-      best = { route, cost: shapeCost + violationCost, isClear: violationCost === 0 };
-    }
-  }
-  return best;
-}
-
-/** Tries the usual shapes first, and the rarer ones only while the best route is unsatisfactory. */
-function findRoute(from: Passage, to: Passage, ring: RingSize): Route {
-  const startKeepOut = getKeepOut(from.obstacle);
-  const endKeepOut = getKeepOut(to.obstacle);
-  const constraints = { start: from.exit, ring, startKeepOut, endKeepOut };
-  const fullLeadLength = Math.max(SHORT_LEAD_LENGTH, getDistance(from.exit, to.entry) / 4);
-
-  const stages: { maxLeadLength: number; listRoutes: (ends: RouteEnds) => Route[] }[] = [
-    { maxLeadLength: fullLeadLength, listRoutes: listDirectRoutes },
-    {
-      maxLeadLength: SHORT_LEAD_LENGTH,
-      listRoutes: (ends) => [...listDirectRoutes(ends), ...listTightRoutes(ends)],
-    },
-    {
-      maxLeadLength: fullLeadLength,
-      listRoutes: (ends) => [
-        ...listTurnaroundRoutes(ends),
-        ...listDetourRoutes(ends, startKeepOut),
-        ...listDetourRoutes(ends, endKeepOut),
-      ],
-    },
-  ];
-
-  let best: ScoredRoute = { route: [], cost: Infinity, isClear: false };
-  for (const { maxLeadLength, listRoutes } of stages) {
-    best = findCheapestRoute(
-      listRoutesWithLeads(from, to, maxLeadLength, listRoutes),
-      constraints,
-      best,
-    );
-    if (best.isClear && getTotalSweep(best.route) <= MAX_PLAUSIBLE_SWEEP) break;
-  }
-  return best.route;
-}
-
-/** Builds the smooth line from the exit of `from` to the entry of `to` that clears both obstacles. */
-export function buildLeg(from: Passage, to: Passage, ring: RingSize): Leg {
-  const sampledPoints = sampleRoute(from.exit, findRoute(from, to, ring));
-  // The exact entry point replaces the last sample, which carries rounding error.
-  const points = [sampledPoints[0]].concat(sampledPoints.slice(1, -1), to.points[0]);
-  return { fromNumber: from.number, points, length: getPolylineLength(points) };
+  { width, length, obstacles }: Pick<Course, 'width' | 'length' | 'obstacles'>,
+): Leg {
+  const { route, leg } = getBestLeg(from, to, width, length);
+  const isClear = (candidate: Leg): boolean =>
+    findObstructions(candidate, from, to, obstacles).length === 0;
+  const hasWrap = route.some(({ sweep }) => Math.abs(sweep) >= MIN_WRAP_SWEEP);
+  if (!hasWrap || isClear(leg)) return leg;
+  return getAlternativeLegs(route, from, to, width, length).find(isClear) ?? leg;
 }

@@ -19,10 +19,7 @@ function measureLine(
   const entries = getEntries(course, setNo)
     .map((entry, index) => (index === entryIndex ? { ...entry, position } : entry))
     .slice(Math.max(0, entryIndex - 1), entryIndex + 2);
-  const passages = getPassages(
-    { obstacles: course.obstacles, numberSets: [{ setNo, entries }] },
-    setNo,
-  );
+  const passages = getPassages({ ...course, numberSets: [{ setNo, entries }] }, setNo);
   return buildAutomaticDogPath(passages, course).totalLength;
 }
 

@@ -8,7 +8,7 @@ import {
 import { sampleSplineSpan } from '@/domain/geometry/spline';
 
 /** Metres by which the curve through the control points may deviate from the fitted line. */
-const FIT_TOLERANCE = 0.06;
+const FIT_TOLERANCE = 0.09;
 
 /** Metres. A shorter section is not split again. */
 const MIN_SPLIT_LENGTH = 0.6;

@@ -1,11 +1,11 @@
 import { memoizeByFirstArgument } from '@/domain/cache/memoizeByFirstArgument';
 import { getEntries } from '@/domain/course/getEntries';
-import type { Course, NumberEntry, Obstacle } from '@/domain/course/types';
+import type { NumberEntry, Obstacle } from '@/domain/course/types';
 
 import { COURSE_CACHE_CAPACITY, ENTRY_CACHE_CAPACITY } from './cacheCapacities';
 import { createPassage } from './createPassage';
 import { createPassageContext, type NumberedObstacle } from './passageContext';
-import type { Passage } from './types';
+import type { CourseLayout, Passage } from './types';
 
 const getNumberedObstacle = memoizeByFirstArgument(
   ENTRY_CACHE_CAPACITY,
@@ -14,8 +14,14 @@ const getNumberedObstacle = memoizeByFirstArgument(
 
 const getPassage = memoizeByFirstArgument(
   ENTRY_CACHE_CAPACITY,
-  (_entry: NumberEntry, ...args: Parameters<typeof createPassageContext>): Passage =>
-    createPassage(createPassageContext(...args)),
+  (
+    _entry: NumberEntry,
+    current: NumberedObstacle,
+    previous: NumberedObstacle | undefined,
+    next: NumberedObstacle | undefined,
+    width: number,
+    length: number,
+  ): Passage => createPassage(createPassageContext(current, previous, next, { width, length })),
 );
 
 /** Skips repeats of the same obstacle, which say nothing about the direction of travel. */
@@ -31,7 +37,7 @@ function findNeighbor(
 
 const getPassagesOfEntries = memoizeByFirstArgument(
   COURSE_CACHE_CAPACITY,
-  (obstacles: Obstacle[], entries: NumberEntry[]): Passage[] => {
+  (obstacles: Obstacle[], entries: NumberEntry[], width: number, length: number): Passage[] => {
     const obstaclesById = new Map<string, Obstacle>();
     for (const obstacle of obstacles) obstaclesById.set(obstacle.id, obstacle);
     const sequence = entries.flatMap((entry) => {
@@ -44,15 +50,19 @@ const getPassagesOfEntries = memoizeByFirstArgument(
         current,
         findNeighbor(sequence, index, -1),
         findNeighbor(sequence, index, 1),
+        width,
+        length,
       ),
     );
   },
 );
 
 /** Returns one passage per number of set `setNo`. Unchanged passages keep their object identity. */
-export function getPassages(
-  course: Pick<Course, 'obstacles' | 'numberSets'>,
-  setNo: number,
-): Passage[] {
-  return getPassagesOfEntries(course.obstacles, getEntries(course, setNo));
+export function getPassages(course: Omit<CourseLayout, 'paths'>, setNo: number): Passage[] {
+  return getPassagesOfEntries(
+    course.obstacles,
+    getEntries(course, setNo),
+    course.width,
+    course.length,
+  );
 }

@@ -1,9 +1,10 @@
 import { memoizeByFirstArgument } from '@/domain/cache/memoizeByFirstArgument';
 import { COURSE_LIMITS } from '@/domain/course/limits';
-import type { Course, CoursePath, Point, RingSize } from '@/domain/course/types';
-import { clamp } from '@/domain/geometry/clamp';
+import type { Course, CoursePath, Point } from '@/domain/course/types';
+import { clampPointToRing } from '@/domain/editing/clampToRing';
+import { assertWithinLimit } from '@/domain/editing/EditRefusedError';
+import { roundPoint } from '@/domain/editing/rounding';
 import { getDistanceToPolyline, simplifyPolyline } from '@/domain/geometry/polyline';
-import { roundPoint } from '@/domain/geometry/roundPoint';
 import { createPose, getDistance, getHeading } from '@/domain/geometry/vector';
 
 import { buildAutomaticDogPath, interleaveSections } from './buildAutomaticDogPath';
@@ -71,10 +72,6 @@ function storeControlPoints(course: Course, setNo: number, points: Point[]): Cou
   return { ...course, paths: [...otherPaths, dogPath] };
 }
 
-function clampPointToRing({ x, y }: Point, ring: RingSize): Point {
-  return roundPoint({ x: clamp(x, 0, ring.width), y: clamp(y, 0, ring.length) });
-}
-
 /** Makes the path manual. Only the two spans on each side of `pointIndex` change. */
 export function moveControlPoint(
   course: Course,
@@ -103,7 +100,7 @@ export function findControlPointInsertionIndex(
 export function insertControlPoint(course: Course, setNo: number, point: Point): Course {
   const points = [...getDogPathControlPoints(course, setNo)];
   if (points.length < MIN_CONTROL_POINT_COUNT) return course;
-  if (points.length >= MAX_CONTROL_POINT_COUNT) return course;
+  assertWithinLimit('pointsPerPathKind', points.length + 1);
   points.splice(
     findControlPointInsertionIndex(course, setNo, point),
     0,
@@ -131,7 +128,7 @@ export function resetDogPath(course: Course, setNo: number): Course {
 function moveExitToPathEnd(passage: Passage, controlPoints: Point[]): Passage {
   const [previous, end] = controlPoints.slice(-2);
   if (getDistance(end, passage.exit) <= EXIT_TOLERANCE) return passage;
-  return { ...passage, exit: createPose(end, getHeading(previous, end)), exitTurnSign: null };
+  return { ...passage, exit: createPose(end, getHeading(previous, end)), requiredExitTurn: 0 };
 }
 
 /** Continues a manual path to the set's last number, which the caller has just appended. */

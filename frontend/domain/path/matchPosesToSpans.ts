@@ -1,7 +1,10 @@
+import { memoizeByFirstArgument } from '@/domain/cache/memoizeByFirstArgument';
 import type { Point } from '@/domain/course/types';
 import { getAngleDifference } from '@/domain/geometry/angle';
 import { getDistanceToSegment, projectOntoSegment } from '@/domain/geometry/segment';
 import { getHeading, type Pose } from '@/domain/geometry/vector';
+
+import { ENTRY_CACHE_CAPACITY } from './cacheCapacities';
 
 /** `position` is a span index plus the fraction along that span's chord. */
 type Candidate = { position: number; cost: number };
@@ -14,6 +17,9 @@ const REVERSAL_COST = 3;
 
 /** The cost, in metres, of a pose that the path does not pass in order. */
 const UNMATCHED_COST = 30;
+
+/** Metres. A position this much worse than a pose's best one is not considered. */
+const MAX_EXTRA_CANDIDATE_COST = 8;
 
 /** Lists the positions at which the control polygon is locally nearest to `pose`, in path order. */
 function listCandidates(pose: Pose, controlPoints: Point[]): Candidate[] {
@@ -37,8 +43,11 @@ function listCandidates(pose: Pose, controlPoints: Point[]): Candidate[] {
     previousDistance = distance;
     distance = nextDistance;
   }
-  return candidates;
+  const minCost = Math.min(...candidates.map(({ cost }) => cost));
+  return candidates.filter(({ cost }) => cost <= minCost + MAX_EXTRA_CANDIDATE_COST);
 }
+
+const getCandidates = memoizeByFirstArgument(ENTRY_CACHE_CAPACITY, listCandidates);
 
 /** `matches` and the result are in order of increasing position and decreasing cost. */
 function extendMatches(matches: Match[], candidates: Candidate[]): Match[] {
@@ -75,7 +84,7 @@ function extendMatches(matches: Match[], candidates: Candidate[]): Match[] {
  */
 export function matchPosesToSpans(poses: Pose[], controlPoints: Point[]): number[] {
   let matches: Match[] = [{ position: -1, cost: 0, previous: null }];
-  for (const pose of poses) matches = extendMatches(matches, listCandidates(pose, controlPoints));
+  for (const pose of poses) matches = extendMatches(matches, getCandidates(pose, controlPoints));
 
   const spanIndexes: number[] = [];
   for (let match = matches[matches.length - 1]; match.previous; match = match.previous) {

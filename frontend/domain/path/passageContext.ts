@@ -1,5 +1,12 @@
-import type { NumberEntry, Obstacle, Point } from '@/domain/course/types';
-import { createPose, getDistance, movePoint, type Pose } from '@/domain/geometry/vector';
+import type { NumberEntry, Obstacle, Point, RingSize } from '@/domain/course/types';
+import { getAngleDifference } from '@/domain/geometry/angle';
+import {
+  createPose,
+  getDistance,
+  getHeading,
+  movePoint,
+  type Pose,
+} from '@/domain/geometry/vector';
 import { getCenterLine } from '@/domain/obstacles/centerLine';
 import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 
@@ -8,7 +15,11 @@ import { getPassageSpec } from './passageSpecs';
 export type NumberedObstacle = { entry: NumberEntry; obstacle: Obstacle };
 
 /** A numbered obstacle with the points from which the dog comes and to which it goes. */
-export type PassageContext = NumberedObstacle & { origin: Point | null; target: Point | null };
+export type PassageContext = NumberedObstacle & {
+  origin: Point | null;
+  target: Point | null;
+  ring: RingSize;
+};
 
 /** Metres in front of a plank or tunnel mouth at which a dog from a neighbouring obstacle aims. */
 const MAX_AIM_OFFSET = 1.5;
@@ -41,9 +52,11 @@ export function createPassageContext(
   current: NumberedObstacle,
   previous: NumberedObstacle | undefined,
   next: NumberedObstacle | undefined,
+  ring: RingSize,
 ): PassageContext {
   return {
     ...current,
+    ring,
     origin: previous ? getAimPoint(previous, 'previous', current.obstacle) : null,
     target: next ? getAimPoint(next, 'next', current.obstacle) : null,
   };
@@ -59,4 +72,14 @@ export function isPassageReversed({ entry, obstacle, origin, target }: PassageCo
   const entryEnd = getEndPose(obstacle, 'entry');
   const exitEnd = getEndPose(obstacle, 'exit');
   return measureLine(exitEnd, entryEnd) < measureLine(entryEnd, exitEnd);
+}
+
+/** Returns the straight line's heading into the obstacle's centre and its signed turn there. */
+export function getCenterTurn({ obstacle, origin, target }: PassageContext): {
+  heading: number;
+  turn: number;
+} {
+  const outgoingHeading = target && getHeading(obstacle, target);
+  const heading = origin ? getHeading(origin, obstacle) : (outgoingHeading ?? obstacle.rotation);
+  return { heading, turn: getAngleDifference(heading, outgoingHeading ?? heading) };
 }

@@ -4,7 +4,7 @@ import { advancePose, sampleArc } from '@/domain/geometry/arc';
 import { joinPolylines } from '@/domain/geometry/polyline';
 import { movePoint, type Pose } from '@/domain/geometry/vector';
 
-import type { TurnSign } from './types';
+import type { TurnSign } from './turnSigns';
 
 /** An arc that turns by `sweep` degrees, left positive, or a straight line if `sweep` is 0. */
 export type RouteSegment = { length: number; sweep: number };

@@ -10,17 +10,19 @@ import {
   type RouteSegment,
   type TurnCircle,
 } from './route';
-import type { TurnSign } from './types';
+import { BOTH_TURN_SIGNS, type TurnSign } from './turnSigns';
 
-/** The poses to connect, and the sides to which the route may turn first. */
-export type RouteEnds = { start: Pose; end: Pose; startTurnSigns: TurnSign[] };
+export type RouteEnds = { start: Pose; end: Pose };
 
-export const BOTH_TURN_SIGNS: TurnSign[] = [1, -1];
-
-/** Turn radii in metres. The tight ones are used only where a wrap has no room. */
+/** Turn radii in metres. */
 const WRAP_RADIUS = 0.95;
-const TIGHT_RADII = [0.7, 0.4];
 const MAX_RADIUS = 12;
+
+/** For a wrap that has no room. */
+export const TIGHT_RADII = [WRAP_RADIUS, 0.7, 0.4];
+
+/** The wider one clears a wing even when the dog crosses the bar leaning away from it. */
+export const OTHER_WING_RADII = [WRAP_RADIUS, 1.45];
 
 /** A turn of 180° gets the wrap radius, 90° about 2.7 m and 45° about 7.6 m. */
 const RADIUS_GROWTH_EXPONENT = 1.5;
@@ -93,27 +95,24 @@ function listWidenedRoutes(
 }
 
 function collectRoutes(
-  { startTurnSigns }: RouteEnds,
   listRoutes: (startSign: TurnSign, endSign: TurnSign) => (Route | null)[],
 ): Route[] {
-  return startTurnSigns
-    .flatMap((startSign) => BOTH_TURN_SIGNS.flatMap((endSign) => listRoutes(startSign, endSign)))
-    .filter((route) => route !== null);
+  return BOTH_TURN_SIGNS.flatMap((startSign) =>
+    BOTH_TURN_SIGNS.flatMap((endSign) => listRoutes(startSign, endSign)),
+  ).filter((route) => route !== null);
 }
 
 /** Lists arc-line-arc routes with radii that suit a running dog. Never empty. */
 export function listDirectRoutes(ends: RouteEnds): Route[] {
-  return collectRoutes(ends, (startSign, endSign) => listWidenedRoutes(ends, startSign, endSign));
+  return collectRoutes((startSign, endSign) => listWidenedRoutes(ends, startSign, endSign));
 }
 
-/** Lists arc-line-arc routes with a tight turn at one end or both. */
-export function listTightRoutes(ends: RouteEnds): Route[] {
-  return collectRoutes(ends, (startSign, endSign) =>
-    TIGHT_RADII.flatMap((radius) => [
-      connectEnds(ends, startSign, radius, endSign, WRAP_RADIUS),
-      connectEnds(ends, startSign, WRAP_RADIUS, endSign, radius),
-      connectEnds(ends, startSign, radius, endSign, radius),
-    ]),
+/** Lists arc-line-arc routes with every combination of `radii` at the two ends. */
+export function listRoutesWithRadii(ends: RouteEnds, radii: number[]): Route[] {
+  return collectRoutes((startSign, endSign) =>
+    radii.flatMap((startRadius) =>
+      radii.map((endRadius) => connectEnds(ends, startSign, startRadius, endSign, endRadius)),
+    ),
   );
 }
 
@@ -122,7 +121,7 @@ function listRoutesVia(ends: RouteEnds, circles: Omit<TurnCircle, 'turnSign'>[])
   const viaCircles = circles.flatMap(({ center, radius }) =>
     BOTH_TURN_SIGNS.map((turnSign) => ({ center, radius, turnSign })),
   );
-  return collectRoutes(ends, (startSign, endSign) => {
+  return collectRoutes((startSign, endSign) => {
     const startCircle = createTurnCircle(start, startSign, WRAP_RADIUS);
     const endCircle = createTurnCircle(end, endSign, WRAP_RADIUS);
     return viaCircles.map((viaCircle) =>

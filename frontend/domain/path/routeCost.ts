@@ -4,12 +4,14 @@ import { advancePose, getArcEnd } from '@/domain/geometry/arc';
 import { getDistanceToPolyline } from '@/domain/geometry/polyline';
 import type { Pose } from '@/domain/geometry/vector';
 
+import { getDistanceToRingEdge } from './getDistanceToRingEdge';
 import type { KeepOut } from './keepOut';
 import type { Route } from './route';
 
 /** Where a leg starts, and what it must stay inside of and away from. */
 export type RouteConstraints = {
   start: Pose;
+  requiredExitTurn: number;
   ring: RingSize;
   startKeepOut: KeepOut;
   endKeepOut: KeepOut;
@@ -21,6 +23,9 @@ const BENDING_WEIGHT = 2;
 /** Costs per square metre of violation. Hitting an obstacle is far worse than leaving the ring. */
 const OBSTACLE_WEIGHT = 50000;
 const RING_WEIGHT = 150;
+
+/** Outweighs any detour, but not a route through an obstacle. */
+const WRONG_TURN_COST = 300;
 
 const RING_MARGIN = 0.15;
 
@@ -43,14 +48,14 @@ export function getShapeCost(route: Route): number {
   return cost;
 }
 
-/** Negative outside the ring. */
-function getDistanceToRingEdge({ x, y }: Point, ring: RingSize): number {
-  return Math.min(x, y, ring.width - x, ring.length - y);
+function makesTurnFirst(route: Route, turn: number): boolean {
+  // `route[0]` is the straight lead.
+  return turn === 0 || route[1].sweep / turn >= 1;
 }
 
 /**
- * Returns the penalty for entering a keep-out area or leaving the ring: 0 for a clear route.
- * Stops early once the penalty reaches `maxCost`.
+ * Returns the penalty for turning to the wrong side, entering a keep-out area or leaving the ring:
+ * 0 for a clear route. Stops early once the penalty reaches `maxCost`.
  */
 export function getViolationCost(
   route: Route,
@@ -59,7 +64,7 @@ export function getViolationCost(
 ): number {
   const { ring, startKeepOut, endKeepOut } = constraints;
   const routeLength = route.reduce((total, { length }) => total + length, 0);
-  let cost = 0;
+  let cost = makesTurnFirst(route, constraints.requiredExitTurn) ? 0 : WRONG_TURN_COST;
   let segmentStart = constraints.start;
   let segmentStartDistance = 0;
   let distance = MIN_SAMPLE_STEP;
@@ -68,13 +73,14 @@ export function getViolationCost(
     while (distance < segmentStartDistance + length) {
       const offset = distance - segmentStartDistance;
       const point = getArcEnd(segmentStart, offset, (sweep * offset) / length);
+      const distanceFromEnd = Math.min(distance, routeLength - distance);
       const ringGap = getDistanceToRingEdge(point, ring) - RING_MARGIN;
       const startGap = getDistanceToPolyline(point, startKeepOut.axis) - startKeepOut.radius;
       const endGap = getDistanceToPolyline(point, endKeepOut.axis) - endKeepOut.radius;
 
       if (ringGap < 0) cost -= RING_WEIGHT * ringGap * MIN_SAMPLE_STEP;
-      if (startGap < 0) cost += getKeepOutCost(startKeepOut, startGap, distance);
-      if (endGap < 0) cost += getKeepOutCost(endKeepOut, endGap, routeLength - distance);
+      if (startGap < 0) cost += getKeepOutCost(startKeepOut, startGap, distanceFromEnd);
+      if (endGap < 0) cost += getKeepOutCost(endKeepOut, endGap, distanceFromEnd);
       if (cost >= maxCost) return cost;
 
       // No violation can begin within the smallest gap, so that stretch needs no samples.
@@ -86,7 +92,7 @@ export function getViolationCost(
   return cost;
 }
 
-/** `gap` is negative: the sample is that far inside `keepOut`, `distanceFromEnd` along the leg. */
+/** `gap` is negative: the sample is that far inside `keepOut`, and `distanceFromEnd` from the leg's nearer end. */
 function getKeepOutCost(keepOut: KeepOut, gap: number, distanceFromEnd: number): number {
   const allowedDepth = Math.max(0, keepOut.radius - CLEARANCE_GROWTH * distanceFromEnd);
   return OBSTACLE_WEIGHT * Math.max(0, -gap - allowedDepth) * MIN_SAMPLE_STEP;

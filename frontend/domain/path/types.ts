@@ -4,9 +4,6 @@ import type { Pose } from '@/domain/geometry/vector';
 /** The fields of a course on which its dog path depends. */
 export type CourseLayout = Pick<Course, 'width' | 'length' | 'obstacles' | 'numberSets' | 'paths'>;
 
-/** 1 turns left (anticlockwise) and -1 turns right. */
-export type TurnSign = 1 | -1;
-
 /** The dog's travel over, through or around the obstacle of one number. */
 export type Passage = {
   number: number;
@@ -17,9 +14,11 @@ export type Passage = {
   /** From `entry` to `exit`. */
   points: Point[];
   length: number;
-  /** The side to which the next leg must turn first, or null if either will do. */
-  exitTurnSign: TurnSign | null;
+  /** Degrees, left positive, that the next leg must turn first to honour `turnDirection`; or 0. */
+  requiredExitTurn: number;
 };
+
+export type PassageShape = Pick<Passage, 'entry' | 'exit' | 'points' | 'requiredExitTurn'>;
 
 /** The dog's travel from the exit of `fromNumber` to the entry of the next number. */
 export type Leg = { fromNumber: number; points: Point[]; length: number };
