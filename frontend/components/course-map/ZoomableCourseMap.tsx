@@ -13,6 +13,7 @@ import { DRAG_THRESHOLD, getTouchRadius } from './camera/touchMetrics';
 import { useCameraGesture } from './camera/useCameraGesture';
 import { useMapCamera } from './camera/useMapCamera';
 import MapContent, { type MapContentProps } from './MapContent';
+import { chooseSymbolScale } from './mapLayout';
 import MapSvg from './MapSvg';
 import { findTapTarget } from './scene/findTapTarget';
 import { useMapScene } from './scene/useMapScene';
@@ -48,7 +49,10 @@ function MeasuredMap({
   const camera = useMapCamera(fitSize ?? course, viewSize, false);
   const cameraGesture = useCameraGesture(camera);
   const { projection } = camera;
-  const scene = useMapScene(contentProps, projection);
+  const scene = useMapScene(
+    { symbolScale: chooseSymbolScale(projection), ...contentProps },
+    projection,
+  );
 
   const tapGesture = Gesture.Tap()
     .withTestId('map-tap')

@@ -5,6 +5,7 @@ import {
   type ViewSize,
 } from '@/domain/camera/projection';
 import type { RingSize } from '@/domain/course/types';
+import { clamp } from '@/domain/geometry/clamp';
 
 /** Returns the space around the ring, in points. The left and bottom margins hold the rulers. */
 export function getMapMargins(symbolScale: number): ScreenRect {
@@ -14,6 +15,11 @@ export function getMapMargins(symbolScale: number): ScreenRect {
     right: 14 * symbolScale,
     bottom: 22 * symbolScale,
   };
+}
+
+/** Lets numbers and lines grow a little on a large or zoomed map. */
+export function chooseSymbolScale(projection: Projection): number {
+  return clamp(projection.scale / 20, 1, 1.25);
 }
 
 export function fitMap(

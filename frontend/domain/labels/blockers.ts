@@ -9,7 +9,7 @@ import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 /** A segment widened by `radius` that labels avoid. `weight` is the cost of covering it. */
 export type Blocker = Bounds & { start: Point; end: Point; radius: number; weight: number };
 
-export const BLOCKER_WEIGHTS = { label: 12, obstacle: 2, line: 1.2 } as const;
+export const BLOCKER_WEIGHTS = { label: 12, obstacle: 3, line: 1.2 } as const;
 
 const LINE_TOLERANCE = 0.08;
 
@@ -32,9 +32,9 @@ function listSegmentBlockers(points: Point[], radius: number, weight: number): B
 }
 
 export const listObstacleBlockers = memoizeWeakly((obstacle: Obstacle): Blocker[] => {
-  if (obstacle.kind === 'tunnel') {
-    const radius = OBSTACLE_SPECS.tunnel.across / 2;
-    return listSegmentBlockers(getCenterLine(obstacle), radius, BLOCKER_WEIGHTS.obstacle);
+  const { across, along } = OBSTACLE_SPECS[obstacle.kind];
+  if (along > across) {
+    return listSegmentBlockers(getCenterLine(obstacle), across / 2, BLOCKER_WEIGHTS.obstacle);
   }
   const footprint = getFootprint(obstacle);
   return listSegmentBlockers([...footprint, footprint[0]], 0, BLOCKER_WEIGHTS.obstacle);

@@ -7,7 +7,7 @@ import type { Pose } from '@/domain/geometry/vector';
  */
 export type LabelShape = { radius: number; halfAxis: Point };
 
-/** A possible centre of a label. A `cost` of 1 is as bad as half covering an obstacle. */
+/** A possible centre of a label. `cost` is on the scale of `BLOCKER_WEIGHTS`. */
 export type LabelCandidate = { center: Point; cost: number };
 
 export type LabelRequest = {

@@ -27,8 +27,8 @@ export default function ObstacleLayer({
   const symbolPaths = buildSymbolPaths(obstacles);
   const opacity = isFaded ? FADED_OPACITY : 1;
   const lineWidths: Record<LineWeight, number> = {
-    thin: clamp(projection.scale * 0.05, 0.7 * symbolScale, 2 * symbolScale),
-    thick: Math.max(projection.scale * 0.11, 1.7 * symbolScale),
+    thin: clamp(projection.scale * 0.05, 0.5 * symbolScale, 2 * symbolScale),
+    thick: Math.max(projection.scale * 0.11, 1.5 * symbolScale),
   };
 
   // `opacity` on a group would allocate a bitmap of the whole view on Android.

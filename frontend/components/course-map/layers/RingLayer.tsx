@@ -101,7 +101,7 @@ export default function RingLayer({
           d={formatGrid(ring, zeroPoint, GRID_STEPS[units][level], units)}
           fill="none"
           stroke={colors[level]}
-          strokeWidth={lineWidth * (level === 'minor' ? 0.75 : 1)}
+          strokeWidth={lineWidth}
         />
       ))}
       <Path d={outline} fill="none" stroke={colors.edge} strokeWidth={lineWidth * 2} />

@@ -1,4 +1,5 @@
 import type { Obstacle } from '@/domain/course/types';
+import { createPose } from '@/domain/geometry/vector';
 import {
   createLegRequest,
   createNoteRequest,
@@ -51,7 +52,8 @@ function requestCoordinates(obstacle: Obstacle, options: SceneOptions): MapLabel
   return fractions.map((fraction) => {
     const pose = getCenterLinePose(obstacle, fraction);
     const text = options.texts.formatCoordinates(pose);
-    const request = createNoteRequest(pose, getLabelShape('coordinates', text, options));
+    const anchor = createPose(pose, pose.heading + (fraction === 0 ? 0 : 180));
+    const request = createNoteRequest(anchor, getLabelShape('coordinates', text, options));
     const key = `coordinates-${obstacle.id}-${fraction}`;
     return { ...request, key, type: 'coordinates', text, item: obstacle };
   });

@@ -75,7 +75,7 @@ function createDashedSquare(): SymbolShape[] {
 const SYMBOLS: Record<ObstacleKind, SymbolShape[] | ((obstacle: Obstacle) => SymbolShape[])> = {
   jump: [
     createCrossLine('bar', 0, 1.3),
-    ...createOppositePair(createPolygon('wing', [0, 0.6], [0.24, 1.15], [-0.24, 1.15])),
+    ...createOppositePair(createPolygon('wing', [0, 0.55], [0.28, 1.15], [-0.28, 1.15])),
   ],
   oxer: [
     ...createOppositePair(createCrossLine('bar', 0.19, 1.5)),

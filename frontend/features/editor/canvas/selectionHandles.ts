@@ -1,15 +1,14 @@
 import type { Projection } from '@/domain/camera/projection';
 import type { Obstacle, Point, RingSize } from '@/domain/course/types';
-import { clampPointToRing } from '@/domain/editing/clampToRing';
+import { getGroupBounds } from '@/domain/editing/clampToRing';
 import { findObstacles } from '@/domain/editing/findObstacles';
-import { getBounds } from '@/domain/geometry/bounds';
+import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
 import { getDistance, movePoint } from '@/domain/geometry/vector';
 import {
   getCenterLinePose,
   getObstacleCurve,
   getObstacleLength,
 } from '@/domain/obstacles/centerLine';
-import { getFootprint } from '@/domain/obstacles/footprint';
 import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 
 import type { EditorState } from '../store/editorState';
@@ -59,7 +58,7 @@ function listHandlePositions(obstacles: Obstacle[], gap: number): Point[] {
     const isLong = getObstacleLength(obstacle) > OBSTACLE_SPECS[obstacle.kind].across;
     return isLong ? [front, left, right, back] : [right, left, front, back];
   }
-  const { minX, minY, maxX, maxY } = getBounds(obstacles.flatMap(getFootprint));
+  const { minX, minY, maxX, maxY } = getGroupBounds(obstacles);
   return [
     { x: maxX + gap, y: (minY + maxY) / 2 },
     { x: minX - gap, y: (minY + maxY) / 2 },

@@ -1,5 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 
+import { chooseSymbolScale } from '@/components/course-map/mapLayout';
 import type { MapScene } from '@/components/course-map/scene/types';
 import { useMapScene } from '@/components/course-map/scene/useMapScene';
 import type { Projection } from '@/domain/camera/projection';
@@ -24,5 +25,9 @@ export function useEditorScene(projection: Projection): MapScene {
   const visiblePaths = useEditorStore((state) => state.visiblePaths);
   const showLegLengths = useEditorStore((state) => state.showLegLengths);
   const measuredLegs = useEditorStore(useShallow(selectMeasuredLegs));
-  return useMapScene({ course, visiblePaths, showLegLengths, measuredLegs }, projection);
+  const symbolScale = chooseSymbolScale(projection);
+  return useMapScene(
+    { course, visiblePaths, showLegLengths, measuredLegs, symbolScale },
+    projection,
+  );
 }

@@ -15,18 +15,22 @@ export function createMoveGesture(
   startPoint: Point,
   obstacleIds: string[],
 ): DragGesture {
-  const { course, underlayCourse } = editor;
+  const { underlayCourse } = editor;
   const snapRadius = UNDERLAY_SNAP_RADIUS / projection.scale;
   const reportSnap = createSnapReporter(playHaptic);
-  const firstIndex = course.obstacles.findIndex(({ id }) => id === obstacleIds[0]);
+  const firstIndex = editor.course.obstacles.findIndex(({ id }) => id === obstacleIds[0]);
 
   function update(point: Point): DragFeedback {
-    const movedCourse = moveObstacles(course, obstacleIds, subtractVectors(point, startPoint));
-    const snappedCourse = snapToUnderlay(movedCourse, obstacleIds, underlayCourse, snapRadius);
-    reportSnap(snappedCourse !== movedCourse);
-    editor.previewGesture(() => snappedCourse);
-    if (obstacleIds.length > 1) return {};
-    return { readout: { type: 'position', position: snappedCourse.obstacles[firstIndex] } };
+    const feedback: DragFeedback = {};
+    editor.previewGesture((course) => {
+      const movedCourse = moveObstacles(course, obstacleIds, subtractVectors(point, startPoint));
+      const snappedCourse = snapToUnderlay(movedCourse, obstacleIds, underlayCourse, snapRadius);
+      // The commit runs this edit again, which reports the same snap and so plays no haptic.
+      reportSnap(snappedCourse !== movedCourse);
+      feedback.readout = { type: 'position', position: snappedCourse.obstacles[firstIndex] };
+      return snappedCourse;
+    });
+    return obstacleIds.length === 1 ? feedback : {};
   }
 
   return { update };
