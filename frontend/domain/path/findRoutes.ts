@@ -11,6 +11,7 @@ import {
   listRoutesWithRadii,
   listTurnaroundRoutes,
   OTHER_WING_RADII,
+  TIGHT_RADII,
   type RouteEnds,
 } from './routeCandidates';
 import { getShapeCost, getViolationCost, type RouteConstraints } from './routeCost';

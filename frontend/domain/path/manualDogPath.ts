@@ -1,10 +1,10 @@
 import { memoizeByFirstArgument } from '@/domain/cache/memoizeByFirstArgument';
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course, CoursePath, Point } from '@/domain/course/types';
-import { clampPointToRing } from '@/domain/editing/clampToRing';
 import { assertWithinLimit } from '@/domain/editing/EditRefusedError';
-import { roundPoint } from '@/domain/editing/rounding';
+import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
 import { getDistanceToPolyline, simplifyPolyline } from '@/domain/geometry/polyline';
+import { roundPoint } from '@/domain/geometry/roundPoint';
 import { createPose, getDistance, getHeading } from '@/domain/geometry/vector';
 
 import { buildAutomaticDogPath, interleaveSections } from './buildAutomaticDogPath';

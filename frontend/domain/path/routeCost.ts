@@ -1,4 +1,4 @@
-import type { Point, RingSize } from '@/domain/course/types';
+import type { RingSize } from '@/domain/course/types';
 import { convertToRadians } from '@/domain/geometry/angle';
 import { advancePose, getArcEnd } from '@/domain/geometry/arc';
 import { getDistanceToPolyline } from '@/domain/geometry/polyline';

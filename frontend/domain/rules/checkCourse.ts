@@ -1,0 +1,40 @@
+import type { Course } from '@/domain/course/types';
+import { buildDogPath } from '@/domain/path/buildDogPath';
+import { getPassages } from '@/domain/path/getPassages';
+
+import { checkCourseLength, checkGaps, checkHandlerArea } from './distanceChecks';
+import {
+  checkContactKinds,
+  checkEndObstacles,
+  checkHoopShare,
+  checkObstacleCount,
+  checkPassageCounts,
+} from './equipmentChecks';
+import { checkObstructions, checkStraightApproaches } from './lineChecks';
+import { RULE_SETS } from './ruleSets';
+import type { Finding } from './types';
+
+const CHECKS = [
+  checkObstacleCount,
+  checkPassageCounts,
+  checkContactKinds,
+  checkHoopShare,
+  checkEndObstacles,
+  checkHandlerArea,
+  checkCourseLength,
+  checkObstructions,
+  checkStraightApproaches,
+  checkGaps,
+];
+
+/**
+ * Checks set `setNo` against the course's rule set and the user's own limits. Obstructed legs and
+ * the user's limits are checked with no rule set too. A set with no numbers has no findings.
+ */
+export function checkCourse(course: Course, setNo: number): Finding[] {
+  const passages = getPassages(course, setNo);
+  if (passages.length === 0) return [];
+  const ruleSet = RULE_SETS[course.rules.ruleSet];
+  const context = { course, ruleSet, passages, dogPath: buildDogPath(course, setNo) };
+  return CHECKS.flatMap((check) => check(context));
+}
