@@ -43,6 +43,8 @@ Context = Annotated[AppContext, Depends(get_context)]
 async def open_request_session(context: Context) -> AsyncIterator[AsyncSession]:
     async with context.session_factory() as session:
         yield session
+        # Reads commit too, because psycopg discards its prepared statements on a rollback.
+        await session.commit()
 
 
 # The function scope releases the connection before the response is sent to a slow client.

@@ -34,28 +34,28 @@ class AccessClaims:
     expires_at: float
 
 
+def load_key(settings: ApiSettings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), ALGORITHM)
+
+
 def create_access_token(settings: ApiSettings, refresh_token: RefreshTokenRow) -> str:
     payload = {
         "sub": str(refresh_token.user_id),
         "sid": str(refresh_token.id),
         "exp": int(time.time()) + settings.access_token_lifetime_seconds,
     }
-    return jwt.encode(payload, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_key(settings))
 
 
 def decode_access_token(settings: ApiSettings, token: str) -> AccessClaims:
     try:
-        payload = jwt.decode(
-            token,
-            settings.secret_key.get_secret_value(),
-            algorithms=[ALGORITHM],
-            options={"require": ["sub", "sid", "exp"]},
-        )
+        payload = jwt.decode(token, load_key(settings), options={"require": ["sub", "sid", "exp"]})
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
     return AccessClaims(UUID(payload["sub"]), UUID(payload["sid"]), payload["exp"])
 
 
 async def verify_not_revoked(session: AsyncSession, claims: AccessClaims) -> None:
-    if await session.scalar(SELECT_REFRESH_TOKEN, {"id": claims.refresh_token_id}) is None:
+    connection = await session.connection()
+    if await connection.scalar(SELECT_REFRESH_TOKEN, {"id": claims.refresh_token_id}) is None:
         raise InvalidTokenError

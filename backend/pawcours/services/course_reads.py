@@ -53,8 +53,9 @@ async def read_page_json(
 ) -> str:
     """Return a CoursePage of at most `limit` courses and MAX_PAGE_BYTES of documents."""
     parameters = {"owner_id": owner_id, "since": since or EARLIEST_CURSOR, "limit": limit}
-    rows = (await session.execute(SELECT_PAGE, parameters)).all()
-    epoch = await session.scalar(SELECT_EPOCH)
+    connection = await session.connection()
+    rows = (await connection.execute(SELECT_PAGE, parameters)).all()
+    epoch = await connection.scalar(SELECT_EPOCH)
     courses_json = ",".join(
         serialize_server_course(
             document_json,

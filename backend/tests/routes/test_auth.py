@@ -15,7 +15,8 @@ from tests.support.devices import (
 
 
 def sign_token_again(token, secret_key=SECRET_KEY, **claims):
-    return jwt.encode({**jwt.decode(token, SECRET_KEY, ["HS256"]), **claims}, secret_key)
+    payload = jwt.decode(token, jwt.Key.from_secret(SECRET_KEY, "HS256"))
+    return jwt.encode({**payload, **claims}, jwt.Key.from_secret(secret_key, "HS256"))
 
 
 def set_refresh_token_lifetime(database, device, interval):
