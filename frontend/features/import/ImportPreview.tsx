@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/theme';
 import type { Course, CourseType } from '@/domain/course/types';
 import type { CourseImport } from '@/domain/import/types';
 import RequestErrorNotice from '@/features/auth/RequestErrorNotice';
-import CrewScreenLayout from '@/features/build/CrewScreenLayout';
+import MapPanelScreen from '@/features/build/MapPanelScreen';
 
 import ImportProgressScreen from './ImportProgressScreen';
 import PreviewList from './PreviewList';
@@ -42,7 +42,7 @@ export default function ImportPreview({ courseImport, onBack, onImported }: Prop
   );
 
   return (
-    <CrewScreenLayout
+    <MapPanelScreen
       header={<ScreenHeader title={t('import.preview.title')} onBack={onBack} />}
       ringSize={courseImport.courses[0]}
       map={<ZoomableCourseMap key={selectedCourse.id} course={selectedCourse} />}
@@ -73,7 +73,7 @@ export default function ImportPreview({ courseImport, onBack, onImported }: Prop
           onPress={saveCourses}
         />
       </View>
-    </CrewScreenLayout>
+    </MapPanelScreen>
   );
 }
 

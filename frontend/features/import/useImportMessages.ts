@@ -21,6 +21,8 @@ export function useImportMessages(): ImportMessages {
 
   function describeWarning(warning: ImportWarning): string {
     switch (warning.code) {
+      case 'unknownCourseType':
+        return t('import.preview.typeQuestion');
       case 'courseSkipped': {
         const { title, courseNumber } = warning;
         const cause = describeRefusal(warning.refusal);
@@ -41,8 +43,12 @@ export function useImportMessages(): ImportMessages {
           count: warning.numberLabels.length,
           numbers: warning.numberLabels.join(', '),
         });
+      case 'drawingsOmitted':
+      case 'numberSetsOmitted':
+      case 'unknownObstacles':
+        return t(`import.warnings.${warning.code}`, { count: warning.count, replace: warning });
       default:
-        return t(`import.warnings.${warning.code}`, { ...warning });
+        return t(`import.warnings.${warning.code}`, { replace: warning });
     }
   }
 

@@ -47,11 +47,8 @@ export default function ShareLinkPanel({ record, kind }: Props): ReactElement {
       description={description}
       picture={<CourseThumbnail course={visibleCourse} {...THUMBNAIL_SIZE} />}
     >
-      {isOnline ? (
-        <UnsyncedNotice record={record} />
-      ) : (
-        <Notice icon="cloud-offline-outline" message={t('sharing.link.offline')} />
-      )}
+      <UnsyncedNotice record={record} />
+      {!isOnline && <Notice icon="cloud-offline-outline" message={t('sharing.link.offline')} />}
       <RequestErrorNotice error={creation.error ?? linkQuery.error} />
       {linkQuery.isError ? (
         <Button icon="refresh" label={t('common.tryAgain')} onPress={linkQuery.refetch} />

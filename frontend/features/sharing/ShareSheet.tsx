@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import SegmentedControl from '@/components/SegmentedControl';
 import Sheet from '@/components/Sheet';
 import { useCourseRecord } from '@/features/courses/store/hooks';
+import { usePrioritizeThumbnail } from '@/features/sync/hooks';
 
 import CourseFilePanel from './CourseFilePanel';
 import ShareLinkPanel from './ShareLinkPanel';
@@ -16,6 +17,8 @@ export default function ShareSheet({ courseId, onClose }: Props): ReactElement |
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('full');
   const record = useCourseRecord(courseId);
+  // A messenger fetches the thumbnail for its preview as soon as the link is sent.
+  usePrioritizeThumbnail(courseId);
   if (!record) return null;
 
   return (

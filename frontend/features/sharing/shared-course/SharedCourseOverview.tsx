@@ -7,7 +7,8 @@ import Card from '@/components/Card';
 import ZoomableCourseMap from '@/components/course-map/ZoomableCourseMap';
 import Notice from '@/components/Notice';
 import { SPACING } from '@/constants/theme';
-import CrewScreenLayout from '@/features/build/CrewScreenLayout';
+import { listSetNumbers } from '@/domain/numbering/numberSets';
+import MapPanelScreen from '@/features/build/MapPanelScreen';
 import CourseFacts from '@/features/sharing/CourseFacts';
 
 import NumberSetTabs from './NumberSetTabs';
@@ -26,11 +27,11 @@ export default function SharedCourseOverview({
   const { t } = useTranslation();
   const { kind, course } = share;
   const [selectedSetNo, setSelectedSetNo] = useState(course.activeSet);
-  const setNumbers = course.numberSets.map((numberSet) => numberSet.setNo).sort();
+  const setNumbers = listSetNumbers(course);
   const setNo = setNumbers.includes(selectedSetNo) ? selectedSetNo : course.activeSet;
 
   return (
-    <CrewScreenLayout
+    <MapPanelScreen
       ringSize={course}
       header={<SharedCourseHeader share={share} />}
       map={<ZoomableCourseMap course={course} setNo={setNo} />}
@@ -57,7 +58,7 @@ export default function SharedCourseOverview({
         />
         <SaveCopyButton token={token} course={{ ...course, activeSet: setNo }} />
       </View>
-    </CrewScreenLayout>
+    </MapPanelScreen>
   );
 }
 
