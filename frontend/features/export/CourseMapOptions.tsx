@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Card from '@/components/Card';
+import Chip from '@/components/Chip';
+import PathLegendSample from '@/components/course-map/PathLegendSample';
+import SwitchRow from '@/components/SwitchRow';
+import { SPACING } from '@/constants/theme';
+import type { Course, PathKind } from '@/domain/course/types';
+
+import { hasPath, PATH_KINDS, type ExportOptions } from './exportOptions';
+
+type Props = {
+  course: Course;
+  options: ExportOptions;
+  onChange: (changes: Partial<ExportOptions>) => void;
+};
+
+export default function CourseMapOptions({ course, options, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const hasDogPath = hasPath(course, options.setNo, 'dog');
+  const isSpeedMissing = options.showCourseTimes && course.type !== 'hooper' && !course.rules.speed;
+
+  function renderPathSwitch(kind: PathKind): ReactElement {
+    const isAvailable = hasPath(course, options.setNo, kind);
+    const reason = kind === 'dog' ? t('export.options.needsNumbers') : t('export.options.notDrawn');
+    return (
+      <SwitchRow
+        key={kind}
+        icon={<PathLegendSample kind={kind} />}
+        label={t(`common.pathKinds.${kind}`)}
+        description={isAvailable ? undefined : reason}
+        isDisabled={!isAvailable}
+        value={isAvailable && options.visiblePaths[kind]}
+        onChange={(isVisible) =>
+          onChange({ visiblePaths: { ...options.visiblePaths, [kind]: isVisible } })
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      {course.numberSets.length > 1 && (
+        <View role="radiogroup" aria-label={t('export.options.numberSet')} style={styles.sets}>
+          {course.numberSets.map(({ setNo }) => (
+            <Chip
+              key={setNo}
+              role="radio"
+              label={t('export.options.set', { setNo })}
+              isSelected={setNo === options.setNo}
+              onPress={() => onChange({ setNo })}
+            />
+          ))}
+        </View>
+      )}
+      <Card style={styles.card}>{PATH_KINDS.map(renderPathSwitch)}</Card>
+      <Card style={styles.card}>
+        <SwitchRow
+          icon="resize-outline"
+          label={t('export.options.legLengths')}
+          isDisabled={!hasDogPath}
+          value={hasDogPath && options.showLegLengths}
+          onChange={(showLegLengths) => onChange({ showLegLengths })}
+        />
+        <SwitchRow
+          icon="stopwatch-outline"
+          label={t('export.options.courseTimes')}
+          description={isSpeedMissing ? t('export.options.needsSpeed') : undefined}
+          isDisabled={!hasDogPath}
+          value={hasDogPath && options.showCourseTimes}
+          onChange={(showCourseTimes) => onChange({ showCourseTimes })}
+        />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  card: { padding: SPACING.xs },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import CourseMap from '@/components/course-map/CourseMap';
+import type { ViewSize } from '@/domain/camera/projection';
+import type { Course } from '@/domain/course/types';
+
+import { hasPath, PATH_KINDS, type ExportOptions } from '../exportOptions';
+import SheetLegend from './SheetLegend';
+
+type Props = { course: Course; options: ExportOptions; mapSize: ViewSize; scale: number };
+
+export default function NumberedMap({ course, options, mapSize, scale }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { setNo, visiblePaths } = options;
+  const showLegLengths = options.showLegLengths && hasPath(course, setNo, 'dog');
+
+  return (
+    <>
+      <CourseMap
+        {...mapSize}
+        course={course}
+        variant="print"
+        symbolScale={scale}
+        setNo={setNo}
+        visiblePaths={visiblePaths}
+        showLegLengths={showLegLengths}
+      />
+      <SheetLegend
+        pathKinds={PATH_KINDS.filter((kind) => visiblePaths[kind] && hasPath(course, setNo, kind))}
+        notes={showLegLengths ? [t('export.sheet.legLengths', { unit: course.units })] : []}
+        units={course.units}
+        scale={scale}
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '@/components/useFormatters';
+import { COLORS } from '@/constants/theme';
+import type { Course } from '@/domain/course/types';
+import { describeCourseClass } from '@/features/courses/describeCourseClass';
+
+import SheetText from './SheetText';
+
+type Props = { course: Course; isCrewCopy: boolean; scale: number };
+
+export default function SheetHeader({ course, isCrewCopy, scale }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const subtitle = [course.event, course.club, course.eventDate && formatDate(course.eventDate)]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <View style={{ gap: 8 * scale }}>
+      <View style={[styles.row, { gap: 20 * scale }]}>
+        <View style={styles.titles}>
+          <SheetText variant="title" scale={scale}>
+            {course.title}
+          </SheetText>
+          {subtitle !== '' && (
+            <SheetText variant="body" scale={scale}>
+              {subtitle}
+            </SheetText>
+          )}
+        </View>
+        <View
+          style={[
+            styles.courseClass,
+            { paddingHorizontal: 16 * scale, paddingVertical: 8 * scale, borderRadius: 10 * scale },
+          ]}
+        >
+          <SheetText variant="value" scale={scale}>
+            {describeCourseClass(course, t)}
+          </SheetText>
+          {isCrewCopy && (
+            <SheetText variant="body" scale={scale}>
+              {t('export.options.sheetTypes.crew')}
+            </SheetText>
+          )}
+        </View>
+      </View>
+      <View style={[styles.divider, { height: 2 * scale }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1 },
+  courseClass: { maxWidth: '35%', backgroundColor: COLORS.primary },
+  divider: { backgroundColor: COLORS.textStrong },
+});

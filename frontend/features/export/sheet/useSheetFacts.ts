@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '@/components/useFormatters';
+import { getEntries } from '@/domain/course/getEntries';
+import type { Course, Units } from '@/domain/course/types';
+import { buildDogPath } from '@/domain/path/buildDogPath';
+import { calculateCourseTimes } from '@/domain/rules/calculateCourseTimes';
+
+import { hasPath, type ExportOptions } from '../exportOptions';
+
+type SheetFact = { label: string; value: string };
+
+/** Returns the labelled values above the map, without those that `course` lacks. */
+export function useSheetFacts(
+  course: Course,
+  { sheetType, setNo, showCourseTimes }: ExportOptions,
+  units: Units,
+): SheetFact[] {
+  const { t } = useTranslation();
+  const { formatDistance, formatHeight, formatRingSize } = useFormatters();
+  const facts: SheetFact[] = [];
+
+  function addFact(label: string, value: string): void {
+    facts.push({ label, value });
+  }
+
+  function addTime(label: string, seconds: number | null): void {
+    if (seconds !== null) addFact(label, t('export.sheet.seconds', { seconds }));
+  }
+
+  if (course.judge) addFact(t('export.sheet.judge'), course.judge);
+  if (course.height !== null) addFact(t('export.sheet.height'), formatHeight(course.height, units));
+  addFact(t('export.sheet.ringSize'), formatRingSize(course, units));
+  if (sheetType === 'crew') return facts;
+
+  const entryCount = getEntries(course, setNo).length;
+  if (course.numberSets.length > 1) addFact(t('export.sheet.numberSet'), String(setNo));
+  if (entryCount > 0) addFact(t('export.sheet.obstacleCount'), String(entryCount));
+  if (!hasPath(course, setNo, 'dog')) return facts;
+
+  const { totalLength } = buildDogPath(course, setNo);
+  addFact(t('export.sheet.pathLength'), formatDistance(totalLength, units));
+  if (showCourseTimes) {
+    const { standardSeconds, maximumSeconds } = calculateCourseTimes(course, setNo);
+    addTime(t('export.sheet.standardTime'), standardSeconds);
+    addTime(t('export.sheet.maximumTime'), maximumSeconds);
+  }
+  return facts;
+}
