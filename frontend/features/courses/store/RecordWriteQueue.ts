@@ -4,6 +4,12 @@ import type { RecordStorage } from './RecordStorage';
 /** A full device fails every write, so a retry gives up after this many failures. */
 const MAX_FAILURES_PER_RETRY = 10;
 
+/** `Map.set` alone would keep the position of the course's previous record. */
+function appendRecord(recordsById: Map<string, CourseRecord>, record: CourseRecord): void {
+  recordsById.delete(record.course.id);
+  recordsById.set(record.course.id, record);
+}
+
 /** Writes records in order, keeps only the latest per course, and remembers failed writes. */
 export class RecordWriteQueue {
   private readonly queuedRecords = new Map<string, CourseRecord>();
@@ -16,7 +22,7 @@ export class RecordWriteQueue {
   ) {}
 
   enqueueRecords(records: CourseRecord[]): void {
-    for (const record of records) this.queuedRecords.set(record.course.id, record);
+    for (const record of records) appendRecord(this.queuedRecords, record);
     void this.enqueueTask(() => this.writeQueuedRecords());
   }
 
@@ -58,7 +64,7 @@ export class RecordWriteQueue {
     );
     for (const record of records) {
       if (isWritten) this.failedRecords.delete(record.course.id);
-      else this.failedRecords.set(record.course.id, record);
+      else appendRecord(this.failedRecords, record);
     }
     if (this.failedRecords.size !== previousFailureCount) {
       this.onFailuresChanged([...this.failedRecords.keys()]);

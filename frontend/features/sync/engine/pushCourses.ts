@@ -11,7 +11,7 @@ import { acknowledgeRevision, reconcileVersions } from './recordTransitions';
 /** Android runs five requests per host at once, and a queued request uses up its timeout. */
 const PARALLEL_REQUEST_COUNT = 5;
 /** The server's limit for `unacknowledgedRevisionIds`. */
-const MAX_UNACKNOWLEDGED_REVISIONS = 1000;
+export const MAX_UNACKNOWLEDGED_REVISIONS = 1000;
 
 export function needsUpload(record: CourseRecord): boolean {
   return record.syncState === 'pending' && record.refusal === null;
