@@ -7,8 +7,7 @@ import { RULE_SETS } from './ruleSets';
 /** Whole seconds. Null if the set has no path or, for the standard time, the course has no speed. */
 export type CourseTimes = { standardSeconds: number | null; maximumSeconds: number | null };
 
-/** The speeds, in metres per second, that give the maximum course time. */
-const MAXIMUM_TIME_SPEEDS = { agility: 2.5, jumping: 3 } as const;
+const MAXIMUM_TIME_SPEEDS = { agility: 2.5, jumping: 3, hooper: null } as const;
 
 const HOOPERS_MAXIMUM_SECONDS = 180;
 
@@ -19,18 +18,23 @@ function calculateSeconds(length: number, speed: number): number {
   return Math.ceil(length / speed - ROUNDING_EPSILON);
 }
 
+/** Returns the speed in metres per second that gives the maximum time, or null if that is fixed. */
+export function getMaximumTimeSpeed(course: Course): number | null {
+  return MAXIMUM_TIME_SPEEDS[RULE_SETS[course.rules.ruleSet].courseType ?? course.type];
+}
+
 /** Divides the path length, to 0.1 m, by a speed and rounds up, as a judge would. */
 export function calculateCourseTimes(course: Course, setNo: number): CourseTimes {
   const length = roundDistance(buildDogPath(course, setNo).totalLength, 'm');
   if (length === 0) return { standardSeconds: null, maximumSeconds: null };
 
-  const { ruleSet, speed } = course.rules;
-  const courseType = RULE_SETS[ruleSet].courseType ?? course.type;
+  const { speed } = course.rules;
+  const maximumTimeSpeed = getMaximumTimeSpeed(course);
   return {
     standardSeconds: speed === null ? null : calculateSeconds(length, speed),
     maximumSeconds:
-      courseType === 'hooper'
+      maximumTimeSpeed === null
         ? HOOPERS_MAXIMUM_SECONDS
-        : calculateSeconds(length, MAXIMUM_TIME_SPEEDS[courseType]),
+        : calculateSeconds(length, maximumTimeSpeed),
   };
 }

@@ -48,7 +48,7 @@ const FCI_SHARED_RULES: RuleSet = {
     lastCode: 'lastNotJump',
   },
   // The rulebook gives no angle. This one accepts the approaches seen in competition courses.
-  straightApproach: { kinds: ['oxer', 'tyre', 'longJump'], maxAngle: 30 },
+  straightApproach: { kinds: ['oxer', 'tyre', 'longJump'], maxAngle: 25 },
   gap: { min: 5, max: null },
   gapMeasurement: 'alongPath',
 };
