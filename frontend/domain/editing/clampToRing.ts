@@ -45,5 +45,3 @@ export function translateWithinRing(
 export function clampToRing(obstacles: Obstacle[], ring: RingSize): Obstacle[] {
   return translateWithinRing(obstacles, { x: 0, y: 0 }, ring);
 }
-
-export { clampPointToRing } from '@/domain/geometry/clampPointToRing';

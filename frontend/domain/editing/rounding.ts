@@ -9,5 +9,3 @@ export function roundAngle(degrees: number): number {
 export function roundRotation(degrees: number): number {
   return roundAngle(normalizeAngle(degrees)) % 360;
 }
-
-export { roundPoint } from '@/domain/geometry/roundPoint';

@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/shallow';
+
 import { addObstacle } from '@/domain/editing/addObstacle';
 import { copyObstacles } from '@/domain/editing/copyObstacles';
 import { flipObstacles } from '@/domain/editing/mirroring';
@@ -48,6 +50,12 @@ export function createToolActions(
 
     editActiveSet: (edit) => get().applyEdit((course) => edit(course, course.activeSet)),
 
+    changeRules: (changes) =>
+      get().applyEdit((course) => {
+        const rules = { ...course.rules, ...changes };
+        return shallow(rules, course.rules) ? course : { ...course, rules };
+      }),
+
     nudgeSelection: (direction, isLargeStep) => {
       const { applyEdit, selectedIds, isViewRotated } = get();
       const distance = getNudgeDistance(get().course.units, isLargeStep);
@@ -76,15 +84,17 @@ export function createToolActions(
 
     deleteSelection: () => {
       const { editActiveSet, mode, selectedIds, selectedNumber, selectedControlPointIndex } = get();
-      editActiveSet((course, setNo) => {
-        if (mode === 'paths' && selectedControlPointIndex !== null) {
-          return removeControlPoint(course, setNo, selectedControlPointIndex);
-        }
-        if (mode === 'number' && selectedNumber !== null) {
-          return removeNumber(course, setNo, selectedNumber);
-        }
-        return removeObstacles(course, selectedIds);
-      });
+      if (mode === 'paths' && selectedControlPointIndex !== null) {
+        editActiveSet((course, setNo) =>
+          removeControlPoint(course, setNo, selectedControlPointIndex),
+        );
+      } else if (mode === 'number' && selectedNumber !== null) {
+        editActiveSet((course, setNo) => removeNumber(course, setNo, selectedNumber));
+        // Selecting the preceding number lets repeated presses shorten the sequence.
+        set({ selectedNumber: selectedNumber > 1 ? selectedNumber - 1 : null });
+      } else {
+        get().applyEdit((course) => removeObstacles(course, selectedIds));
+      }
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
 
-import type { Course, ObstacleKind, PathKind, Point } from '@/domain/course/types';
+import type { Course, CourseRules, ObstacleKind, PathKind, Point } from '@/domain/course/types';
 import type { EditRefusedError } from '@/domain/editing/EditRefusedError';
 
 import type { HistoryStep } from './history';
@@ -26,7 +26,7 @@ export type EditorSheetName =
   | 'inspector'
   | 'obstacles'
   | 'sequence'
-  | 'summary'
+  | 'courseTime'
   | 'checks'
   | 'mirror'
   | 'nesting'
@@ -107,11 +107,12 @@ export type ViewActions = {
   closeSheet: () => void;
 };
 
-/** Edits that depend on the tool or the selection. */
+/** The edits that toolbars, sheets, shortcuts and taps share. */
 export type ToolActions = {
   placeObstacle: (point: Point) => void;
   numberObstacle: (obstacleId: string) => void;
   editActiveSet: (edit: (course: Course, setNo: number) => Course) => void;
+  changeRules: (changes: Partial<CourseRules>) => void;
   nudgeSelection: (direction: ScreenDirection, isLargeStep: boolean) => void;
   /** `degrees` is anticlockwise. */
   rotateSelection: (degrees: number) => void;

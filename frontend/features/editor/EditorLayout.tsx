@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import Screen from '@/components/Screen';
+import { COLORS, RADII, SPACING } from '@/constants/theme';
+
+import EditorCanvas from './canvas/EditorCanvas';
+import EditorHeader from './header/EditorHeader';
+import StorageNotices from './header/StorageNotices';
+import CanvasOverlays from './overlays/CanvasOverlays';
+import SidePanel from './panels/SidePanel';
+import EditorSheets from './sheets/EditorSheets';
+import { useKeyboardShortcuts } from './shortcuts/useKeyboardShortcuts';
+import CompactToolbar from './toolbar/CompactToolbar';
+import ModeRail from './toolbar/ModeRail';
+import ModeTabs from './toolbar/ModeTabs';
+import { useEditorLayout } from './useEditorLayout';
+import { useHardwareBack } from './useHardwareBack';
+
+/** Arranges the controls around the canvas, which stays mounted when the layout changes. */
+export default function EditorLayout(): ReactElement {
+  const { isLandscape, hasSidePanel, hasBottomToolbar } = useEditorLayout();
+  useKeyboardShortcuts();
+  useHardwareBack();
+
+  return (
+    <Screen avoidsKeyboard={false}>
+      <EditorHeader />
+      <StorageNotices />
+      <View style={styles.workspace}>
+        {isLandscape && <ModeRail />}
+        <View style={styles.canvas}>
+          <EditorCanvas />
+          <CanvasOverlays />
+        </View>
+        {hasSidePanel && (
+          <View style={styles.sideColumn}>
+            {!isLandscape && <ModeTabs />}
+            <SidePanel />
+          </View>
+        )}
+        {!hasSidePanel && isLandscape && (
+          <View style={[styles.toolSurface, styles.toolColumn]}>
+            <CompactToolbar />
+          </View>
+        )}
+      </View>
+      {hasBottomToolbar && (
+        <>
+          <View style={[styles.toolSurface, styles.toolRow]}>
+            <CompactToolbar />
+          </View>
+          <ModeTabs style={styles.bottomModeTabs} />
+        </>
+      )}
+      <EditorSheets />
+    </Screen>
+  );
+}
+
+// The tool areas have fixed sizes, so that no change of mode or selection resizes the canvas.
+const styles = StyleSheet.create({
+  workspace: { flex: 1, flexDirection: 'row' },
+  canvas: { flex: 1, overflow: 'hidden' },
+  sideColumn: { width: 316, gap: SPACING.sm, padding: SPACING.md, paddingLeft: SPACING.xs },
+  toolColumn: { width: 180 },
+  toolSurface: {
+    margin: SPACING.xs,
+    overflow: 'hidden',
+    backgroundColor: COLORS.surfaceMuted,
+    borderRadius: RADII.control + 2,
+  },
+  toolRow: { height: 70, marginTop: 0 },
+  bottomModeTabs: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
+});

@@ -1,0 +1,73 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { dragCanvas, tapCanvas } from '@/dev/testing/canvasGestures';
+import {
+  createCourseFixture,
+  createFixtureId,
+  createNumberedCourse,
+} from '@/dev/testing/courseFixtures';
+import { renderEditor } from '@/dev/testing/renderEditor';
+import { pressControl } from '@/dev/testing/userActions';
+
+const COURSE = createNumberedCourse([
+  { x: 5, y: 10 },
+  { kind: 'seesaw', x: 20, y: 10 },
+]);
+
+test('a mode shows its hint until it is first used', async () => {
+  await renderEditor(createCourseFixture());
+  expect(await screen.findByText('Pick an obstacle, then tap the ring')).toBeOnTheScreen();
+
+  await tapCanvas({ x: 10, y: 10 });
+  await pressControl('Undo');
+
+  expect(screen.queryByText('Pick an obstacle, then tap the ring')).not.toBeOnTheScreen();
+});
+
+test('the palette of a hoopers course holds all 19 kinds and starts with the hoop', async () => {
+  await renderEditor(createCourseFixture({ type: 'hooper' }));
+
+  const paletteItems = screen.getAllByRole('radio');
+
+  expect(paletteItems).toHaveLength(19);
+  expect(paletteItems[0]).toHaveAccessibleName('Hoop');
+  expect(paletteItems[0]).toBeChecked();
+});
+
+test('the hardware back button clears the selection before it leaves the editor', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderEditor(COURSE);
+  await tapCanvas({ x: 5, y: 10 });
+  // Android calls the most recently added listener first.
+  const handleBackPress = addEventListener.mock.lastCall?.[1] as () => boolean;
+
+  const isFirstPressConsumed = await act(async () => handleBackPress());
+
+  expect(isFirstPressConsumed).toBe(true);
+  expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
+  expect(handleBackPress()).toBe(false);
+});
+
+describe('nesting', () => {
+  test('the next course opens over the previous one with no cost', async () => {
+    await renderEditor(COURSE);
+
+    await pressControl('Course menu');
+    await pressControl('Next course from this one');
+
+    expect(screen.getByRole('heading', { name: 'Spring Cup (next)' })).toBeOnTheScreen();
+    expect(screen.getByText('0 moved · 0 heavy · 0.0 m')).toBeOnTheScreen();
+  });
+
+  test('the cost follows the edits over a chosen underlay', async () => {
+    await renderEditor(COURSE, [{ ...COURSE, id: createFixtureId(9001), title: 'Morning class' }]);
+    await pressControl('Course menu');
+    await pressControl('Nest with a previous course');
+    await pressControl(/Morning class/);
+
+    await dragCanvas({ x: 20, y: 10 }, { x: 23, y: 14 });
+
+    expect(screen.getByText('1 moved · 1 heavy · 5.0 m')).toBeOnTheScreen();
+  });
+});

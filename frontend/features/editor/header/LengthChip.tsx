@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Chip from '@/components/Chip';
+import { useFormatters } from '@/components/useFormatters';
+import { useLayout } from '@/components/useLayout';
+import { buildDogPath } from '@/domain/path/buildDogPath';
+import { calculateCourseTimes } from '@/domain/rules/calculateCourseTimes';
+
+import { useEditorActions, useEditorStore } from '../store/useEditorStore';
+
+/** In a narrower window the time would leave room for only one set tab. */
+const MIN_WINDOW_WIDTH_FOR_TIME = 385;
+
+/** The length of the dog path and the standard course time. Both follow the finger during a drag. */
+export default function LengthChip(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const { width } = useLayout();
+  const { openSheet } = useEditorActions();
+  const course = useEditorStore((state) => state.previewCourse ?? state.course);
+  const length = formatDistance(buildDogPath(course, course.activeSet).totalLength, course.units);
+  const canShowTime = course.rules.speed !== null && width >= MIN_WINDOW_WIDTH_FOR_TIME;
+  const seconds = canShowTime
+    ? calculateCourseTimes(course, course.activeSet).standardSeconds
+    : null;
+
+  return (
+    <Chip
+      label={seconds === null ? length : t('editor.header.lengthAndTime', { length, seconds })}
+      accessibilityLabel={
+        seconds === null
+          ? t('editor.header.pathLength', { length })
+          : t('editor.header.pathLengthAndTime', { length, seconds })
+      }
+      onPress={() => openSheet('courseTime')}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import TextField from '@/components/TextField';
+import { useFormatters } from '@/components/useFormatters';
+import { useToast } from '@/components/useToast';
+import { parseDecimal } from '@/domain/units/parseDecimal';
+
+type Props = {
+  label: string;
+  /** Null is an empty field. */
+  value: number | null;
+  /** The symbol that the user may type after the number. */
+  unit: string;
+  onCommit: (value: number) => void;
+  /** Called for a blank field. Without it, a blank field returns to `value`. */
+  onClear?: () => void;
+  placeholder?: string;
+  hint?: string;
+  range?: { min: number; max: number };
+  style?: StyleProp<ViewStyle>;
+};
+
+/** `baseValue` is the field's value when `text` was typed. */
+type Draft = { text: string; baseValue: number | null; error?: string };
+
+function parseWithUnit(text: string, unit: string): number | null {
+  const normalizedText = text.trim().toLowerCase();
+  return parseDecimal(
+    normalizedText.endsWith(unit) ? normalizedText.slice(0, -unit.length) : normalizedText,
+  );
+}
+
+/** Commits a typed number once, when the field is submitted, loses focus or unmounts. */
+export default function NumberField({
+  label,
+  value,
+  unit,
+  onCommit,
+  onClear,
+  range,
+  ...fieldProps
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const showToast = useToast();
+  const [draft, setDraft] = useState<Draft | null>(null);
+  // A drag, nudge or undo that changes `value` is newer than the typed text.
+  if (draft && draft.baseValue !== value) setDraft(null);
+
+  /** Returns the reason if the draft is invalid. */
+  function commitDraft(): string | undefined {
+    if (!draft) return undefined;
+    if (draft.text.trim() === '') {
+      onClear?.();
+      return undefined;
+    }
+    const typedValue = parseWithUnit(draft.text, unit);
+    if (typedValue === null) return t('editor.inspector.notANumber');
+    if (range && (typedValue < range.min || typedValue > range.max)) {
+      return t('editor.inspector.outOfRange', {
+        min: formatNumber(range.min),
+        max: formatNumber(range.max),
+      });
+    }
+    onCommit(typedValue);
+    return undefined;
+  }
+
+  function finishEditing(): void {
+    const error = commitDraft();
+    setDraft(draft && error ? { ...draft, error } : null);
+  }
+
+  const commitOnUnmount = useEffectEvent(() => {
+    const reason = commitDraft();
+    if (reason) showToast(t('editor.inspector.notApplied', { label, reason }), { isError: true });
+  });
+  useEffect(() => () => commitOnUnmount(), []);
+
+  return (
+    <TextField
+      {...fieldProps}
+      label={label}
+      value={draft?.text ?? (value === null ? '' : formatNumber(value))}
+      error={draft?.error}
+      inputMode="decimal"
+      returnKeyType="done"
+      selectTextOnFocus
+      onChangeText={(text) => setDraft({ text, baseValue: value })}
+      onSubmitEditing={finishEditing}
+      onBlur={finishEditing}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStoredValue } from '@/context/useStoredValue';
+
+import type { EditorMode, EditorState, PathTool } from '../store/editorState';
+import { getActiveEntries } from '../store/selection';
+import { useEditorStore, useEditorStoreApi } from '../store/useEditorStore';
+
+type ToolName = Exclude<EditorMode, 'paths'> | PathTool;
+
+const NO_TOOLS: ToolName[] = [];
+
+function getToolName({ mode, pathTool }: EditorState): ToolName {
+  return mode === 'paths' ? pathTool : mode;
+}
+
+/** Returns what the current tool needs first, or else its hint until it has made an edit on this device. */
+export function useModeHint(): string | null {
+  const { t } = useTranslation();
+  const store = useEditorStoreApi();
+  const toolName = useEditorStore(getToolName);
+  const insertionNumber = useEditorStore((state) => state.insertionNumber);
+  const hasObstacles = useEditorStore((state) => state.course.obstacles.length > 0);
+  const hasDogPath = useEditorStore((state) => getActiveEntries(state).length > 1);
+  const {
+    value: usedTools,
+    setValue: setUsedTools,
+    isLoaded,
+  } = useStoredValue('device/usedEditorTools', NO_TOOLS);
+  const isFirstUse = isLoaded && !usedTools.includes(toolName);
+
+  useEffect(() => {
+    if (!isFirstUse) return;
+    return store.subscribe((state, previousState) => {
+      const isToolEdit =
+        state.undoStack.length > previousState.undoStack.length &&
+        state.openSheetName === null &&
+        state.course.activeSet === previousState.course.activeSet;
+      if (isToolEdit) setUsedTools([...usedTools, toolName]);
+    });
+  }, [isFirstUse, setUsedTools, store, toolName, usedTools]);
+
+  if (insertionNumber !== null) return t('editor.hints.insertion', { number: insertionNumber });
+  if (!hasObstacles && (toolName === 'select' || toolName === 'number'))
+    return t('editor.hints.noObstacles');
+  if (!hasDogPath && toolName === 'dog') return t('editor.hints.noDogPath');
+  return isFirstUse ? t(`editor.hints.${toolName}`) : null;
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import PathLegendSample from '@/components/course-map/PathLegendSample';
+import FieldLabel from '@/components/FieldLabel';
+import SwitchRow from '@/components/SwitchRow';
+
+import ToolRow from '../inspector/ToolRow';
+import { useEditorActions, useEditorStore } from '../store/useEditorStore';
+import { PATH_KINDS, usePathTools } from '../toolbar/usePathTools';
+import LegLengthsSwitch from './LegLengthsSwitch';
+import Panel from './Panel';
+
+export default function PathsPanel(): ReactElement {
+  const { t } = useTranslation();
+  const { togglePathVisibility } = useEditorActions();
+  const { drawingTools, resetTool, removePointTool } = usePathTools();
+  const visiblePaths = useEditorStore((state) => state.visiblePaths);
+
+  return (
+    <Panel title={t('editor.modes.paths')}>
+      <ToolRow tools={drawingTools} />
+      <ToolRow label={t('common.pathKinds.dog')} tools={[removePointTool, resetTool]} />
+      <View>
+        <FieldLabel>{t('editor.paths.show')}</FieldLabel>
+        {PATH_KINDS.map((kind) => (
+          <SwitchRow
+            key={kind}
+            icon={<PathLegendSample kind={kind} />}
+            label={t(`common.pathKinds.${kind}`)}
+            value={visiblePaths[kind]}
+            onChange={() => togglePathVisibility(kind)}
+          />
+        ))}
+        <LegLengthsSwitch />
+      </View>
+    </Panel>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useEditorActions } from '../store/useEditorStore';
+import NestedToolStrip from './NestedToolStrip';
+import ToolStrip from './ToolStrip';
+import { useSelectionTools } from './useSelectionTools';
+import { useTransformTools } from './useTransformTools';
+
+const TOOL_GROUPS = [
+  { id: 'move', icon: 'move' },
+  { id: 'rotate', icon: 'refresh' },
+  { id: 'flip', icon: 'swap-horizontal' },
+] as const;
+
+type ToolGroupId = (typeof TOOL_GROUPS)[number]['id'];
+
+export default function SelectedObstacleTools(): ReactElement {
+  const { t } = useTranslation();
+  const { openSheet } = useEditorActions();
+  const { multiSelectTool } = useSelectionTools();
+  const transformTools = useTransformTools();
+  const [openGroupId, setOpenGroupId] = useState<ToolGroupId | null>(null);
+
+  if (openGroupId) {
+    return (
+      <NestedToolStrip tools={transformTools[openGroupId]} onDone={() => setOpenGroupId(null)} />
+    );
+  }
+  return (
+    <ToolStrip
+      tools={[
+        { ...multiSelectTool, label: t('editor.tools.multiSelectShort') },
+        {
+          id: 'details',
+          icon: 'options-outline',
+          label: t('editor.tools.details'),
+          onPress: () => openSheet('inspector'),
+        },
+        ...TOOL_GROUPS.map(({ id, icon }) => ({
+          id,
+          icon,
+          label: t(`editor.tools.${id}`),
+          onPress: () => setOpenGroupId(id),
+        })),
+        ...transformTools.copyAndDelete,
+      ]}
+    />
+  );
+}
