@@ -41,6 +41,8 @@ export default function CourseGrid({
 
   return (
     <FlashList
+      // FlashList keeps the row heights of the previous grid when its column count changes.
+      key={`${cardShape}-${columnCount}`}
       ref={listRef}
       data={query.matchingCourses}
       keyExtractor={(course) => course.id}
