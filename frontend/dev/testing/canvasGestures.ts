@@ -14,6 +14,9 @@ type EventPosition = { x: number; y: number };
 
 type Matrix = [number, number, number, number, number, number];
 
+/** The library does not export its `TouchEventType`. */
+const TOUCHES_DOWN_EVENT_TYPE = 1;
+
 /** Gesture handlers receive new callbacks in a microtask after each render. */
 async function runInAct(action: () => void): Promise<void> {
   await act(async () => action());
@@ -45,30 +48,34 @@ function locateHandle(type: HandleType): EventPosition {
   return { x: matrix[4], y: matrix[5] };
 }
 
+/** `fireGestureHandler` cannot send touch events. */
+function fireTouchesDown(positions: EventPosition[]): void {
+  DeviceEventEmitter.emit('onGestureHandlerEvent', {
+    handlerTag: getByGestureTestId('canvas-drag').handlerTag,
+    eventType: TOUCHES_DOWN_EVENT_TYPE,
+    numberOfTouches: positions.length,
+    allTouches: positions,
+    changedTouches: positions.slice(-1),
+  });
+}
+
 function fireDrag([start, ...positions]: EventPosition[]): Promise<void> {
-  return runInAct(() =>
+  return runInAct(() => {
+    fireTouchesDown([start]);
     fireGestureHandler(getByGestureTestId('canvas-drag'), [
       { state: State.BEGAN, ...start },
       ...[start, ...positions].map((position) => ({ state: State.ACTIVE, ...position })),
       { state: State.END, ...positions.at(-1) },
-    ]),
-  );
+    ]);
+  });
 }
 
-/** Taps the editor's canvas at a ring coordinate. */
-export function tapCanvas(point: Point): Promise<void> {
-  const position = locatePoint(point);
+/** Taps the editor's canvas with one finger at each of the ring coordinates. */
+export function tapCanvas(...points: Point[]): Promise<void> {
+  const positions = points.map(locatePoint);
   return runInAct(() => {
-    const { handlerTag } = getByGestureTestId('canvas-drag');
-    // `fireGestureHandler` would also activate the drag.
-    DeviceEventEmitter.emit('onGestureHandlerStateChange', {
-      handlerTag,
-      oldState: State.UNDETERMINED,
-      state: State.BEGAN,
-      numberOfPointers: 1,
-      ...position,
-    });
-    fireGestureHandler(getByGestureTestId('canvas-tap'), [position]);
+    positions.forEach((_, index) => fireTouchesDown(positions.slice(0, index + 1)));
+    fireGestureHandler(getByGestureTestId('canvas-tap'));
   });
 }
 

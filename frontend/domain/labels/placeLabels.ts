@@ -50,7 +50,7 @@ function getSearchBounds(centers: Point[], { halfAxis, radius }: LabelShape): Bo
 }
 
 function chooseCenter(request: LabelRequest, blockers: Blocker[], ring: RingSize): Point {
-  const { shape, ownLine } = request;
+  const { shape, ownLine, avoidedCircles = [] } = request;
   const candidates = request.listCandidates();
   const searchBounds = getSearchBounds(
     candidates.map(({ center }) => center),
@@ -60,6 +60,9 @@ function chooseCenter(request: LabelRequest, blockers: Blocker[], ring: RingSize
   const nearbyBlockers = blockers.filter(
     (blocker) => doBoundsIntersect(blocker, searchBounds) && !ignoredBlockers.includes(blocker),
   );
+  for (const { center, radius } of avoidedCircles) {
+    nearbyBlockers.push(createBlocker(center, center, radius, BLOCKER_WEIGHTS.label));
+  }
   const circleOffsets = listCircleOffsets(shape);
   const radius = shape.radius * CLEARANCE_FACTOR;
 

@@ -10,6 +10,8 @@ export type LabelShape = { radius: number; halfAxis: Point };
 /** A possible centre of a label. `cost` is on the scale of `BLOCKER_WEIGHTS`. */
 export type LabelCandidate = { center: Point; cost: number };
 
+export type Circle = { center: Point; radius: number };
+
 export type LabelRequest = {
   /** The position that the label describes. */
   anchor: Pose;
@@ -17,4 +19,6 @@ export type LabelRequest = {
   listCandidates: () => LabelCandidate[];
   /** A line that the label may cover. */
   ownLine?: Point[];
+  /** Circles that only this label avoids. */
+  avoidedCircles?: Circle[];
 };

@@ -15,6 +15,7 @@ type Props = { camera: MapCamera; children: ReactNode };
 export default function CameraGroup({ camera, children }: Props): ReactElement {
   const { liveCamera, settledCamera } = camera;
   const animatedProps = useAnimatedProps(() => {
+    'worklet';
     const { zoom, panX, panY } = liveCamera.get();
     return { transform: [{ translateX: panX }, { translateY: panY }, { scale: zoom }] };
   });

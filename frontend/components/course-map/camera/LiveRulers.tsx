@@ -16,8 +16,12 @@ export default function LiveRulers({ camera, ...rulerProps }: Props): ReactEleme
   const { liveCamera, settledCamera, fittedProjection, viewSize } = camera;
   const [currentCamera, setCurrentCamera] = useState(settledCamera);
   useAnimatedReaction(
-    () => liveCamera.get(),
+    () => {
+      'worklet';
+      return liveCamera.get();
+    },
     (nextCamera, previousCamera) => {
+      'worklet';
       if (previousCamera) scheduleOnRN(setCurrentCamera, nextCamera);
     },
   );

@@ -37,5 +37,5 @@ test('two pointers give their midpoint and half their distance', () => {
       { x: 0, y: 0 },
       { x: 60, y: 80 },
     ]),
-  ).toEqual({ screenX: 30, screenY: 40, spread: 50 });
+  ).toEqual({ screenX: 30, screenY: 40, spread: 50, count: 2 });
 });

@@ -5,7 +5,7 @@ import type { Projection, ScreenPoint, ViewSize } from '@/domain/camera/projecti
 export type Camera = { zoom: number; panX: number; panY: number };
 
 /** The mean position of the pointers, and their mean distance from it. */
-export type PointerGroup = ScreenPoint & { spread: number };
+export type PointerGroup = ScreenPoint & { spread: number; count: number };
 
 export const FITTED_CAMERA: Camera = { zoom: 1, panX: 0, panY: 0 };
 
@@ -40,7 +40,7 @@ export function moveCamera(
 
 export function measurePointers(pointers: { x: number; y: number }[]): PointerGroup {
   'worklet';
-  const group = { screenX: 0, screenY: 0, spread: 0 };
+  const group = { screenX: 0, screenY: 0, spread: 0, count: pointers.length };
   for (const { x, y } of pointers) {
     group.screenX += x / pointers.length;
     group.screenY += y / pointers.length;

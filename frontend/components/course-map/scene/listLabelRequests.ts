@@ -36,7 +36,14 @@ function requestNumber(passage: Passage, options: SceneOptions): MapLabelRequest
 function requestLegLength(leg: Leg, options: SceneOptions): MapLabelRequest {
   const text = options.texts.formatLength(leg.length);
   const request = createLegRequest(leg, getLabelShape('legLength', text, options));
-  return { ...request, key: `leg-${leg.fromNumber}`, type: 'legLength', text, item: leg };
+  return {
+    ...request,
+    key: `leg-${leg.fromNumber}`,
+    type: 'legLength',
+    text,
+    item: leg,
+    avoidedCircles: options.coveredCircles,
+  };
 }
 
 function requestCaption(obstacle: Obstacle, options: SceneOptions): MapLabelRequest[] {

@@ -1,6 +1,7 @@
 import type { Projection } from '@/domain/camera/projection';
 import type { CoursePath, Obstacle, PathKind, Point } from '@/domain/course/types';
 import type { Pose } from '@/domain/geometry/vector';
+import type { Circle } from '@/domain/labels/types';
 import type { Leg, Passage } from '@/domain/path/types';
 
 export type MapTexts = {
@@ -15,6 +16,8 @@ export type SceneOptions = {
   visiblePaths: Record<PathKind, boolean>;
   /** The legs that show their length: all, or those from the listed numbers. */
   measuredLegs: 'all' | number[];
+  /** Areas under the editor's handles. Leg lengths avoid them, and numbers stay in position. */
+  coveredCircles?: Circle[];
   showCoordinates: boolean;
   projection: Projection;
   symbolScale: number;

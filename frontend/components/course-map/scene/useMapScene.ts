@@ -3,7 +3,7 @@ import type { Projection } from '@/domain/camera/projection';
 import type { Course, PathKind } from '@/domain/course/types';
 
 import { buildMapScene } from './buildMapScene';
-import type { MapScene } from './types';
+import type { MapScene, SceneOptions } from './types';
 import { useMapTexts } from './useMapTexts';
 
 const ALL_PATHS = { dog: true, handler: true, judge: true };
@@ -17,6 +17,7 @@ export type MapSceneProps = {
   showLegLengths?: boolean;
   /** The legs from these numbers show their length even without `showLegLengths`. */
   measuredLegs?: number[];
+  coveredCircles?: SceneOptions['coveredCircles'];
   showCoordinates?: boolean;
   /** Scales text, line widths and margins. Obstacles are always to scale. */
   symbolScale?: number;
@@ -30,6 +31,7 @@ export function useMapScene(
     visiblePaths = ALL_PATHS,
     showLegLengths = false,
     measuredLegs = NO_LEGS,
+    coveredCircles,
     showCoordinates = false,
     symbolScale = 1,
     rulerOrigin = DEFAULT_MEASURING_ORIGIN,
@@ -41,6 +43,7 @@ export function useMapScene(
     setNo: setNo === undefined ? course.activeSet : setNo,
     visiblePaths,
     measuredLegs: showLegLengths ? 'all' : measuredLegs,
+    coveredCircles,
     showCoordinates,
     projection,
     symbolScale,

@@ -20,6 +20,7 @@ import { createCanvasController } from './createCanvasController';
 import CommittedLayer from './layers/CommittedLayer';
 import FeedbackLayer from './layers/FeedbackLayer';
 import LiveLayer from './layers/LiveLayer';
+import TurnViewButton from './TurnViewButton';
 import { useCanvasGesture } from './useCanvasGesture';
 import { useEditorScene } from './useEditorScene';
 
@@ -89,11 +90,7 @@ function MeasuredCanvas({ viewSize }: { viewSize: ViewSize }): ReactElement {
         </MapSvg>
       </MapViewport>
       <CameraControls camera={camera}>
-        <IconButton
-          icon={isViewRotated ? 'phone-landscape-outline' : 'phone-portrait-outline'}
-          label={t('map.turnView')}
-          onPress={toggleViewRotation}
-        />
+        <TurnViewButton onPress={toggleViewRotation} />
         {hasPanTool && (
           <IconButton
             icon={isPanToolActive ? 'hand-left' : 'hand-left-outline'}

@@ -38,15 +38,10 @@ export function useCanvasGesture({
     .withTestId('canvas-drag')
     .runOnJS(true)
     .minDistance(DRAG_THRESHOLD)
-    .onBegin(({ x, y, numberOfPointers }) => {
-      if (numberOfPointers > 1) return;
-      controller.pressPointer(
-        { screenX: x, screenY: y },
-        applyCamera(fittedProjection, liveCamera.get()),
-      );
-    })
-    .onTouchesDown(({ numberOfTouches }) => {
+    .onTouchesDown(({ numberOfTouches, changedTouches: [{ x, y }] }) => {
+      const projection = applyCamera(fittedProjection, liveCamera.get());
       if (numberOfTouches > 1) controller.cancelPointer();
+      else controller.pressPointer({ screenX: x, screenY: y }, projection);
     })
     .onStart(() => {
       if (isPanToolActive) controller.cancelPointer();

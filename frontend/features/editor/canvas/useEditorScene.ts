@@ -8,6 +8,7 @@ import { getEntries } from '@/domain/course/getEntries';
 
 import type { EditorState } from '../store/editorState';
 import { useEditorStore } from '../store/useEditorStore';
+import { getSelectionHandles, HANDLE_RADIUS } from './selectionHandles';
 
 /** Returns the legs that enter or leave the selection, and those of the highlighted finding. */
 function selectMeasuredLegs({ course, selectedIds, highlightedFinding }: EditorState): number[] {
@@ -25,9 +26,15 @@ export function useEditorScene(projection: Projection): MapScene {
   const visiblePaths = useEditorStore((state) => state.visiblePaths);
   const showLegLengths = useEditorStore((state) => state.showLegLengths);
   const measuredLegs = useEditorStore(useShallow(selectMeasuredLegs));
+  const selectedIds = useEditorStore((state) => state.selectedIds);
+  const mode = useEditorStore((state) => state.mode);
+
+  const coveredCircles = getSelectionHandles({ course, selectedIds, mode }, projection).map(
+    ({ point }) => ({ center: point, radius: HANDLE_RADIUS / projection.scale }),
+  );
   const symbolScale = chooseSymbolScale(projection);
   return useMapScene(
-    { course, visiblePaths, showLegLengths, measuredLegs, symbolScale },
+    { course, visiblePaths, showLegLengths, measuredLegs, coveredCircles, symbolScale },
     projection,
   );
 }

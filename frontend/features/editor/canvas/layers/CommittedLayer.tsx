@@ -4,12 +4,12 @@ import { useShallow } from 'zustand/react/shallow';
 
 import ObstacleLayer from '@/components/course-map/layers/ObstacleLayer';
 import RingLayer from '@/components/course-map/layers/RingLayer';
-import SceneLayer from '@/components/course-map/layers/SceneLayer';
 import type { MapScene } from '@/components/course-map/scene/types';
 
 import { useEditorStore } from '../../store/useEditorStore';
 import { omitSceneItems, previewScene } from '../previewScene';
 import FindingLayer from './FindingLayer';
+import SelectableSceneLayer from './SelectableSceneLayer';
 
 type Props = { scene: MapScene };
 
@@ -18,7 +18,6 @@ export default function CommittedLayer({ scene }: Props): ReactElement {
   const { projection } = scene.options;
   const { width, length, units } = useEditorStore((state) => state.course);
   const underlayCourse = useEditorStore((state) => state.underlayCourse);
-  const selectedNumber = useEditorStore((state) => state.selectedNumber);
   const replacedItems = useEditorStore(
     useShallow(({ previewCourse }) =>
       previewCourse ? previewScene(previewCourse, scene).replacedItems : [],
@@ -36,7 +35,7 @@ export default function CommittedLayer({ scene }: Props): ReactElement {
         </G>
       )}
       <FindingLayer scene={unchangedScene} />
-      <SceneLayer scene={unchangedScene} highlightedNumber={selectedNumber} />
+      <SelectableSceneLayer scene={unchangedScene} />
     </>
   );
 }
