@@ -1,6 +1,14 @@
+function areArgumentsIdentical(first: unknown[], second: unknown[]): boolean {
+  if (first.length !== second.length) return false;
+  for (let index = 0; index < first.length; index++) {
+    if (first[index] !== second[index]) return false;
+  }
+  return true;
+}
+
 /**
  * Caches the latest result of `compute` for each first argument, and reuses it while all arguments
- * are identical. Beyond `capacity` results, the oldest is evicted.
+ * are identical. Beyond `capacity` results, the least recently used one is evicted.
  */
 export function memoizeByFirstArgument<Arguments extends [object, ...unknown[]], Value>(
   capacity: number,
@@ -9,19 +17,17 @@ export function memoizeByFirstArgument<Arguments extends [object, ...unknown[]],
   const results = new Map<object, { args: Arguments; value: Value }>();
   return (...args) => {
     const key = args[0];
-    const cached = results.get(key);
-    if (cached && areArgumentsIdentical(cached.args, args)) return cached.value;
+    let result = results.get(key);
+    if (!result || !areArgumentsIdentical(result.args, args))
+      result = { args, value: compute(...args) };
 
-    const value = compute(...args);
-    results.set(key, { args, value });
+    // A Map iterates in insertion order, so reinserting the key marks it as the most recent.
+    results.delete(key);
+    results.set(key, result);
     if (results.size > capacity) {
       const [oldestKey] = results.keys();
       results.delete(oldestKey);
     }
-    return value;
+    return result.value;
   };
-}
-
-function areArgumentsIdentical(first: unknown[], second: unknown[]): boolean {
-  return first.length === second.length && first.every((value, index) => value === second[index]);
 }

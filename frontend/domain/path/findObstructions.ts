@@ -1,3 +1,4 @@
+import { memoizeByFirstArgument } from '@/domain/cache/memoizeByFirstArgument';
 import { memoizeWeakly } from '@/domain/cache/memoizeWeakly';
 import type { Obstacle, Point } from '@/domain/course/types';
 import { doBoundsIntersect, getBounds, type Bounds } from '@/domain/geometry/bounds';
@@ -5,6 +6,7 @@ import { doSegmentsCross } from '@/domain/geometry/segment';
 import { getFootprint, getObstacleBounds } from '@/domain/obstacles/footprint';
 import { isNumberable } from '@/domain/obstacles/obstacleSpecs';
 
+import { COURSE_CACHE_CAPACITY, ENTRY_CACHE_CAPACITY } from './cacheCapacities';
 import type { Leg, Passage } from './types';
 
 const getLegBounds = memoizeWeakly((leg: Leg): Bounds => getBounds(leg.points));
@@ -33,6 +35,23 @@ function crossesFootprint({ points }: Leg, obstacle: Obstacle): boolean {
   return false;
 }
 
+const listObstacleBounds = memoizeByFirstArgument(
+  COURSE_CACHE_CAPACITY,
+  (obstacles: Obstacle[]): Bounds[] => obstacles.map(getObstacleBounds),
+);
+
+const findCrossedObstacles = memoizeByFirstArgument(
+  ENTRY_CACHE_CAPACITY,
+  (leg: Leg, from: Passage, to: Passage, ...obstacles: Obstacle[]): Obstacle[] =>
+    obstacles.filter(
+      (obstacle) =>
+        obstacle !== from.obstacle &&
+        obstacle !== to.obstacle &&
+        isNumberable(obstacle.kind) &&
+        crossesFootprint(leg, obstacle),
+    ),
+);
+
 /** Returns the equipment, other than that of `from` and `to`, through which `leg` runs. */
 export function findObstructions(
   leg: Leg,
@@ -41,12 +60,10 @@ export function findObstructions(
   obstacles: Obstacle[],
 ): Obstacle[] {
   const legBounds = getLegBounds(leg);
-  return obstacles.filter(
-    (obstacle) =>
-      doBoundsIntersect(legBounds, getObstacleBounds(obstacle)) &&
-      obstacle !== from.obstacle &&
-      obstacle !== to.obstacle &&
-      isNumberable(obstacle.kind) &&
-      crossesFootprint(leg, obstacle),
-  );
+  const obstacleBounds = listObstacleBounds(obstacles);
+  const nearbyObstacles: Obstacle[] = [];
+  for (let index = 0; index < obstacles.length; index++) {
+    if (doBoundsIntersect(legBounds, obstacleBounds[index])) nearbyObstacles.push(obstacles[index]);
+  }
+  return findCrossedObstacles(leg, from, to, ...nearbyObstacles);
 }

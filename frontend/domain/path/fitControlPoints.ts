@@ -3,41 +3,69 @@ import {
   getDistanceToPolyline,
   getPolylineLength,
   getPoseAtDistance,
+  joinPolylines,
   slicePolyline,
 } from '@/domain/geometry/polyline';
 import { sampleSplineSpan } from '@/domain/geometry/spline';
 
+/** The part of the fitted line between two control points. A fixed end is never merged away. */
+type Section = { points: Point[]; length: number; isEndFixed: boolean };
+
 /** Metres by which the curve through the control points may deviate from the fitted line. */
-const FIT_TOLERANCE = 0.09;
+const FIT_TOLERANCE = 0.1;
 
 /** Metres. A shorter section is not split again. */
 const MIN_SPLIT_LENGTH = 0.6;
 
-const PROBE_FRACTIONS = [0.25, 0.5, 0.75];
+/** Metres. Sections are not merged beyond this, so that a long curve keeps a point to drag. */
+const MAX_MERGED_LENGTH = 5;
 
-function getSectionEnds(sections: Point[][]): Point[] {
-  return [sections[0][0], ...sections.map((section) => section[section.length - 1])];
+const PROBE_FRACTIONS = [0.2, 0.4, 0.6, 0.8];
+
+function getLastPoint({ points }: Section): Point {
+  return points[points.length - 1];
 }
 
-function isFitPoor(section: Point[], span: Point[]): boolean {
-  const length = getPolylineLength(section);
-  return (
-    length >= MIN_SPLIT_LENGTH &&
-    PROBE_FRACTIONS.some(
-      (fraction) =>
-        getDistanceToPolyline(getPoseAtDistance(section, length * fraction), span) > FIT_TOLERANCE,
-    )
-  );
-}
-
-function splitPoorlyFittedSections(sections: Point[][]): Point[][] {
-  const ends = getSectionEnds(sections);
-  return sections.flatMap((section, index) => {
-    const span = sampleSplineSpan(ends[index], ends[index + 1], ends[index - 1], ends[index + 2]);
-    if (!isFitPoor(section, span)) return [section];
-    const length = getPolylineLength(section);
-    return [slicePolyline(section, 0, length / 2), slicePolyline(section, length / 2, length)];
+function isFitPoor(sections: Section[], index: number): boolean {
+  const section = sections[index];
+  if (!section || section.length < MIN_SPLIT_LENGTH) return false;
+  const previousPoint = sections[index - 1]?.points[0];
+  const nextPoint = sections[index + 1] && getLastPoint(sections[index + 1]);
+  const span = sampleSplineSpan(section.points[0], getLastPoint(section), previousPoint, nextPoint);
+  return PROBE_FRACTIONS.some((fraction) => {
+    const probe = getPoseAtDistance(section.points, section.length * fraction);
+    return getDistanceToPolyline(probe, span) > FIT_TOLERANCE;
   });
+}
+
+function splitPoorlyFittedSections(sections: Section[]): Section[] {
+  return sections.flatMap((section, index) => {
+    if (!isFitPoor(sections, index)) return section;
+    const length = section.length / 2;
+    return [
+      { points: slicePolyline(section.points, 0, length), length, isEndFixed: false },
+      { ...section, points: slicePolyline(section.points, length, section.length), length },
+    ];
+  });
+}
+
+/** Splitting improves the neighbouring sections' fit too, which makes some of the splits needless. */
+function mergeNeedlessSections(splitSections: Section[]): Section[] {
+  let sections = splitSections;
+  for (let index = sections.length - 2; index >= 0; index--) {
+    const [first, second] = sections.slice(index, index + 2);
+    const length = first.length + second.length;
+    if (first.isEndFixed || length > MAX_MERGED_LENGTH) continue;
+    const mergedSections = [...sections];
+    mergedSections.splice(index, 2, {
+      ...second,
+      points: joinPolylines([first.points, second.points]),
+      length,
+    });
+    if ([0, -1, 1].every((offset) => !isFitPoor(mergedSections, index + offset)))
+      sections = mergedSections;
+  }
+  return sections;
 }
 
 /**
@@ -45,7 +73,9 @@ function splitPoorlyFittedSections(sections: Point[][]): Point[][] {
  * become control points, and more are added where needed while the count stays within `maxCount`.
  */
 export function fitControlPoints(polylines: Point[][], maxCount: number): Point[] {
-  let sections = polylines.filter((points) => getPolylineLength(points) > 0);
+  let sections = polylines
+    .map((points) => ({ points, length: getPolylineLength(points), isEndFixed: true }))
+    .filter(({ length }) => length > 0);
   if (sections.length === 0) return [];
 
   let refinedSections = splitPoorlyFittedSections(sections);
@@ -53,5 +83,5 @@ export function fitControlPoints(polylines: Point[][], maxCount: number): Point[
     sections = refinedSections;
     refinedSections = splitPoorlyFittedSections(sections);
   }
-  return getSectionEnds(sections);
+  return [sections[0].points[0], ...mergeNeedlessSections(sections).map(getLastPoint)];
 }

@@ -12,6 +12,27 @@ const getNumberedObstacle = memoizeByFirstArgument(
   (entry: NumberEntry, obstacle: Obstacle): NumberedObstacle => ({ entry, obstacle }),
 );
 
+/** Returns the same cell for as long as the values that determine a passage stay the same. */
+const getPassageCell = memoizeByFirstArgument(
+  ENTRY_CACHE_CAPACITY,
+  (_numberedObstacle: NumberedObstacle, ..._values: number[]): { passage?: Passage } => ({}),
+);
+
+/** A moved neighbour often leaves a passage as it was. Reusing the object spares its other leg. */
+function internPassage(numberedObstacle: NumberedObstacle, passage: Passage): Passage {
+  const { entry, exit, requiredExitTurn } = passage;
+  const cell = getPassageCell(
+    numberedObstacle,
+    entry.x,
+    entry.y,
+    entry.heading,
+    exit.heading,
+    requiredExitTurn,
+  );
+  cell.passage ??= passage;
+  return cell.passage;
+}
+
 const getPassage = memoizeByFirstArgument(
   ENTRY_CACHE_CAPACITY,
   (
@@ -21,7 +42,11 @@ const getPassage = memoizeByFirstArgument(
     next: NumberedObstacle | undefined,
     width: number,
     length: number,
-  ): Passage => createPassage(createPassageContext(current, previous, next, { width, length })),
+  ): Passage =>
+    internPassage(
+      current,
+      createPassage(createPassageContext(current, previous, next, { width, length })),
+    ),
 );
 
 /** Skips repeats of the same obstacle, which say nothing about the direction of travel. */

@@ -3,26 +3,19 @@ import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course, CoursePath, Point } from '@/domain/course/types';
 import { assertWithinLimit } from '@/domain/editing/EditRefusedError';
 import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
-import { getDistanceToPolyline, simplifyPolyline } from '@/domain/geometry/polyline';
+import { getDistanceToPolyline } from '@/domain/geometry/polyline';
 import { roundPoint } from '@/domain/geometry/roundPoint';
-import { createPose, getDistance, getHeading } from '@/domain/geometry/vector';
 
 import { buildAutomaticDogPath, interleaveSections } from './buildAutomaticDogPath';
-import { buildLeg } from './buildLeg';
 import { COURSE_CACHE_CAPACITY } from './cacheCapacities';
+import { dragControlPoint } from './dragControlPoint';
+import { extendControlPoints } from './extendControlPoints';
 import { fitControlPoints } from './fitControlPoints';
 import { getPassages } from './getPassages';
 import { getSplineSpans } from './splineSpans';
 import type { CourseLayout, Leg, Passage } from './types';
 
 export const MIN_CONTROL_POINT_COUNT = 2;
-const MAX_CONTROL_POINT_COUNT = COURSE_LIMITS.pointsPerPathKind;
-
-/** Metres. A manual path that ends this near the last obstacle's exit still leaves it in line. */
-const EXIT_TOLERANCE = 0.1;
-
-/** Metres. Doubles until a path that has outgrown the point limit fits it again. */
-const INITIAL_THINNING_TOLERANCE = 0.005;
 
 function isDogPathOfSet(path: CoursePath, setNo: number): boolean {
   return path.kind === 'dog' && path.setNo === setNo;
@@ -47,7 +40,7 @@ const fitAutomaticPath = memoizeByFirstArgument(
   COURSE_CACHE_CAPACITY,
   (passages: Passage[], legs: Leg[]): Point[] => {
     const polylines = interleaveSections(passages, legs).map((section) => section.points);
-    return fitControlPoints(polylines, MAX_CONTROL_POINT_COUNT).map(roundPoint);
+    return fitControlPoints(polylines, COURSE_LIMITS.pointsPerPathKind).map(roundPoint);
   },
 );
 
@@ -72,17 +65,18 @@ function storeControlPoints(course: Course, setNo: number, points: Point[]): Cou
   return { ...course, paths: [...otherPaths, dogPath] };
 }
 
-/** Makes the path manual. Only the two spans on each side of `pointIndex` change. */
+/** Makes the path manual. Only the part near the control point at `pointIndex` changes. */
 export function moveControlPoint(
   course: Course,
   setNo: number,
   pointIndex: number,
   point: Point,
 ): Course {
-  const points = [...getDogPathControlPoints(course, setNo)];
+  const points = getDogPathControlPoints(course, setNo);
   if (!points[pointIndex]) return course;
-  points[pointIndex] = clampPointToRing(point, course);
-  return storeControlPoints(course, setNo, points);
+  const passages = getPassages(course, setNo);
+  const movedPoints = dragControlPoint(points, pointIndex, point, passages, course);
+  return storeControlPoints(course, setNo, movedPoints);
 }
 
 /** Returns the index that `insertControlPoint` gives a control point at `point`. */
@@ -124,29 +118,11 @@ export function resetDogPath(course: Course, setNo: number): Course {
   return hasManualDogPath(course, setNo) ? storeControlPoints(course, setNo, []) : course;
 }
 
-/** Returns `passage` with its exit where the manual path ends, which may be elsewhere after edits. */
-function moveExitToPathEnd(passage: Passage, controlPoints: Point[]): Passage {
-  const [previous, end] = controlPoints.slice(-2);
-  if (getDistance(end, passage.exit) <= EXIT_TOLERANCE) return passage;
-  return { ...passage, exit: createPose(end, getHeading(previous, end)), requiredExitTurn: 0 };
-}
-
 /** Continues a manual path to the set's last number, which the caller has just appended. */
 export function extendManualDogPath(course: Course, setNo: number): Course {
   const storedPoints = findStoredControlPoints(course, setNo);
-  if (!storedPoints) return course;
-  const [from, to] = getPassages(course, setNo).slice(-2);
-  if (!to) return course;
-
-  const leg = buildLeg(moveExitToPathEnd(from, storedPoints), to, course);
-  const addedPoints = fitControlPoints([leg.points, to.points], MAX_CONTROL_POINT_COUNT);
-  let points = storedPoints.concat(addedPoints.slice(1).map(roundPoint));
-  for (
-    let tolerance = INITIAL_THINNING_TOLERANCE;
-    points.length > MAX_CONTROL_POINT_COUNT;
-    tolerance *= 2
-  ) {
-    points = simplifyPolyline(points, tolerance);
-  }
-  return storeControlPoints(course, setNo, points);
+  const passages = getPassages(course, setNo);
+  if (!storedPoints || passages.length < 2) return course;
+  const points = extendControlPoints(storedPoints, passages, course);
+  return points === storedPoints ? course : storeControlPoints(course, setNo, points);
 }

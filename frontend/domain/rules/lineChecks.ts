@@ -2,12 +2,19 @@ import { getAngleDifference } from '@/domain/geometry/angle';
 import { getPoseAtDistance } from '@/domain/geometry/polyline';
 import { getHeading } from '@/domain/geometry/vector';
 import { findObstructions } from '@/domain/path/findObstructions';
+import type { Passage } from '@/domain/path/types';
 
 import { createFinding, type CheckContext } from './checkContext';
 import type { Finding } from './types';
 
 /** Metres of path before an obstacle over which its approach angle is measured. */
 const APPROACH_LENGTH = 5;
+
+/** Returns the obstacle's axis in the direction of travel, without the dog's lean. */
+function getAxisHeading({ obstacle, entry }: Passage): number {
+  const isReversed = Math.abs(getAngleDifference(obstacle.rotation, entry.heading)) > 90;
+  return obstacle.rotation + (isReversed ? 180 : 0);
+}
 
 export function checkStraightApproaches({ ruleSet, passages, dogPath }: CheckContext): Finding[] {
   if (!ruleSet.straightApproach) return [];
@@ -17,7 +24,7 @@ export function checkStraightApproaches({ ruleSet, passages, dogPath }: CheckCon
     if (!kinds.includes(to.obstacle.kind)) return [];
     const approachStart = getPoseAtDistance(leg.points, leg.length - APPROACH_LENGTH);
     const approachHeading = getHeading(approachStart, to.entry);
-    const angle = Math.round(Math.abs(getAngleDifference(approachHeading, to.entry.heading)));
+    const angle = Math.round(Math.abs(getAngleDifference(approachHeading, getAxisHeading(to))));
     if (angle <= maxAngle) return [];
     return createFinding('angledApproach', [to], {
       legFromNumbers: [leg.fromNumber],

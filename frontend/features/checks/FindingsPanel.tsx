@@ -70,6 +70,11 @@ export default function FindingsPanel({ course, onShowFinding, onOpenRules }: Pr
             isCompact
             title={t('checks.passed.title')}
             message={edition ? t('checks.passed.withRuleSet') : t('checks.passed.withoutRuleSet')}
+            action={
+              edition
+                ? undefined
+                : { label: t('checks.passed.chooseRuleSet'), onPress: onOpenRules }
+            }
           />
         )}
       </View>

@@ -9,6 +9,10 @@ export function useFindingMessage(units: Units): (finding: Finding) => string {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
 
+  function formatUnbreakableDistance(metres: number): string {
+    return formatDistance(metres, units).replace(' ', '\u00A0');
+  }
+
   return ({ code, kind, count, angle, distance, number = 0, limit = 0 }) =>
     t(`checks.findings.${code}`, {
       number,
@@ -16,7 +20,7 @@ export function useFindingMessage(units: Units): (finding: Finding) => string {
       obstacle: kind && t(`common.obstacles.${kind}`),
       count,
       angle,
-      distance: formatDistance(distance ?? 0, units),
-      limit: distance === undefined ? limit : formatDistance(limit, units),
+      distance: formatUnbreakableDistance(distance ?? 0),
+      limit: distance === undefined ? limit : formatUnbreakableDistance(limit),
     });
 }
