@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Notice from '@/components/Notice';
 import ProgressBar from '@/components/ProgressBar';
@@ -7,15 +7,13 @@ import { SPACING } from '@/constants/theme';
 
 import { useSyncNotices } from './useSyncNotices';
 
-type Props = { style?: StyleProp<ViewStyle> };
-
 /** Reports on storage and sync. Renders nothing when all is well. */
-export default function SyncNotices({ style }: Props): ReactElement | null {
+export default function SyncNotices(): ReactElement | null {
   const notices = useSyncNotices();
   if (notices.length === 0) return null;
 
   return (
-    <View style={[styles.notices, style]}>
+    <View style={styles.notices}>
       {notices.map(({ id, progress, ...noticeProps }) => (
         <Notice key={id} {...noticeProps}>
           {progress !== undefined && (
@@ -28,5 +26,5 @@ export default function SyncNotices({ style }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: SPACING.sm },
+  notices: { gap: SPACING.sm, marginBottom: SPACING.sm },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -63,6 +64,21 @@ function useRefusalNotices(): SyncNotice[] {
     .slice(0, MAX_REFUSAL_NOTICE_COUNT);
 }
 
+/** A conflict stops its course from syncing, and its badge may be far down a long list. */
+function useConflictNotices(): SyncNotice[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const records = useCourseRecords().filter((record) => record.syncState === 'conflict');
+  if (records.length === 0) return [];
+
+  const message = t('sync.notices.conflicts', { count: records.length });
+  const action = {
+    label: t('sync.notices.resolve'),
+    onPress: () => navigation.navigate('Conflict', { courseId: records[0].course.id }),
+  };
+  return [{ id: 'conflicts', tone: 'danger', icon: 'warning', message, action }];
+}
+
 function useConnectionNotices(): SyncNotice[] {
   const { t } = useTranslation();
   const { isOnline, progress, error } = useSyncStatus();
@@ -95,6 +111,13 @@ export function useSyncNotices(): SyncNotice[] {
   const storageNotices = useStorageNotices();
   const unreadableNotices = useUnreadableNotices();
   const refusalNotices = useRefusalNotices();
+  const conflictNotices = useConflictNotices();
   const connectionNotices = useConnectionNotices();
-  return [...storageNotices, ...unreadableNotices, ...refusalNotices, ...connectionNotices];
+  return [
+    ...storageNotices,
+    ...unreadableNotices,
+    ...refusalNotices,
+    ...conflictNotices,
+    ...connectionNotices,
+  ];
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
-import Section from '@/components/Section';
 import { SPACING } from '@/constants/theme';
 
 import type { DesignDifferences } from './findDesignDifferences';
@@ -28,22 +27,30 @@ export default function DifferenceSummary({ design, properties }: Props): ReactE
   if (labels.length === 0) return null;
 
   return (
-    <Section title={t('sync.conflict.differences.title')}>
-      <View style={styles.badges}>
-        {labels.map((label) => (
-          <Badge key={label} label={label} tone="selection" />
-        ))}
-      </View>
+    <View style={styles.summary}>
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {t('sync.conflict.differences.title')}
+      </AppText>
+      {labels.map((label) => (
+        <Badge key={label} label={label} tone="selection" />
+      ))}
       {movedCount > 0 && (
         <AppText variant="caption" color="textSecondary" style={styles.caption}>
           {t('sync.conflict.differences.moved', { count: movedCount })}
         </AppText>
       )}
-    </Section>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  caption: { marginHorizontal: SPACING.xs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    marginHorizontal: SPACING.xs,
+  },
+  title: { marginRight: SPACING.xs },
+  caption: { flexShrink: 1 },
 });

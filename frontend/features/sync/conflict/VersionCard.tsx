@@ -18,8 +18,8 @@ import type { VersionObstacles } from './findDesignDifferences';
 import type { PropertyDifference } from './usePropertyDifferences';
 
 const VERSION_ICONS = { mine: 'phone-portrait-outline', server: 'cloud-outline' } as const;
-/** As a fraction of the window's height. */
-const MAX_MAP_HEIGHT = 0.5;
+/** As fractions of the window's height. */
+const MAX_MAP_HEIGHTS = { landscape: 0.5, portrait: 0.27 };
 
 /** For example "2 × Jump, 1 × Tunnel". */
 function describeObstacles(obstacles: Obstacle[], t: TFunction): string {
@@ -35,6 +35,7 @@ function describeObstacles(obstacles: Obstacle[], t: TFunction): string {
 type Props = {
   version: ConflictChoice;
   course: Course;
+  setNo: number;
   editedAt: string | null;
   obstacles: VersionObstacles;
   properties: PropertyDifference[];
@@ -44,6 +45,7 @@ type Props = {
 export default function VersionCard({
   version,
   course,
+  setNo,
   editedAt,
   obstacles,
   properties,
@@ -53,6 +55,8 @@ export default function VersionCard({
   const { formatDateTime } = useFormatters();
   const layout = useLayout();
   const { width, onLayout } = useMeasuredWidth();
+  const maxMapHeight =
+    layout.height * MAX_MAP_HEIGHTS[layout.isLandscape ? 'landscape' : 'portrait'];
   const { deletedAt } = course;
 
   const rows = properties.map((property) => ({ label: property.label, value: property[version] }));
@@ -89,11 +93,9 @@ export default function VersionCard({
         {width > 0 && (
           <CourseMap
             course={course}
+            setNo={setNo}
             width={width}
-            height={
-              Math.min((width * course.length) / course.width, layout.height * MAX_MAP_HEIGHT) +
-              SPACING.sm
-            }
+            height={Math.min((width * course.length) / course.width, maxMapHeight) + SPACING.sm}
             highlightedObstacleIds={[...obstacles.moved, ...obstacles.exclusive].map(
               ({ id }) => id,
             )}
