@@ -7,7 +7,8 @@ import { COLORS, RADII, SPACING } from '@/constants/theme';
 import EditorCanvas from './canvas/EditorCanvas';
 import EditorHeader from './header/EditorHeader';
 import StorageNotices from './header/StorageNotices';
-import CanvasOverlays from './overlays/CanvasOverlays';
+import NestingChip from './nesting/NestingChip';
+import CanvasMessage from './overlays/CanvasMessage';
 import SidePanel from './panels/SidePanel';
 import EditorSheets from './sheets/EditorSheets';
 import { useKeyboardShortcuts } from './shortcuts/useKeyboardShortcuts';
@@ -30,8 +31,11 @@ export default function EditorLayout(): ReactElement {
       <View style={styles.workspace}>
         {isLandscape && <ModeRail />}
         <View style={styles.canvas}>
+          <NestingChip />
           <EditorCanvas />
-          <CanvasOverlays />
+          <View style={styles.messageOverlay}>
+            <CanvasMessage />
+          </View>
         </View>
         {hasSidePanel && (
           <View style={styles.sideColumn}>
@@ -62,6 +66,14 @@ export default function EditorLayout(): ReactElement {
 const styles = StyleSheet.create({
   workspace: { flex: 1, flexDirection: 'row' },
   canvas: { flex: 1, overflow: 'hidden' },
+  messageOverlay: {
+    position: 'absolute',
+    bottom: 2,
+    left: SPACING.sm,
+    right: SPACING.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   sideColumn: { width: 316, gap: SPACING.sm, padding: SPACING.md, paddingLeft: SPACING.xs },
   toolColumn: { width: 180 },
   toolSurface: {

@@ -8,7 +8,7 @@ import {
   createNumberedCourse,
 } from '@/dev/testing/courseFixtures';
 import { renderEditor } from '@/dev/testing/renderEditor';
-import { pressControl } from '@/dev/testing/userActions';
+import { fillField, pressControl } from '@/dev/testing/userActions';
 
 const COURSE = createNumberedCourse([
   { x: 5, y: 10 },
@@ -47,6 +47,31 @@ test('the hardware back button clears the selection before it leaves the editor'
   expect(isFirstPressConsumed).toBe(true);
   expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
   expect(handleBackPress()).toBe(false);
+});
+
+test('a dismissed offer to reset the dog path is not repeated for the next move', async () => {
+  const points = [
+    { x: 5, y: 10 },
+    { x: 22, y: 10 },
+  ];
+  await renderEditor({ ...COURSE, paths: [{ setNo: 1, kind: 'dog', points, isManual: true }] });
+  await dragCanvas({ x: 5, y: 10 }, { x: 5, y: 15 });
+  expect(screen.getByRole('button', { name: 'Reset to auto' })).toBeOnTheScreen();
+
+  await pressControl('Close');
+  await dragCanvas({ x: 5, y: 15 }, { x: 5, y: 20 });
+
+  expect(screen.queryByRole('button', { name: 'Reset to auto' })).not.toBeOnTheScreen();
+});
+
+test('the length chip shows the standard course time once a speed is set', async () => {
+  await renderEditor(createNumberedCourse([{ x: 5 }, { x: 35 }]));
+  await pressControl('Dog path length: 30.0 m');
+
+  await fillField('Speed (m/s)', '2,5');
+  await pressControl('Close');
+
+  expect(screen.getByText('30.0 m · 12 s')).toBeOnTheScreen();
 });
 
 describe('nesting', () => {

@@ -1,7 +1,7 @@
 import { useLayout } from '@/components/useLayout';
 
-/** Below this width a side panel would leave the canvas narrower than on a phone. */
-const SIDE_PANEL_MIN_WIDTH = 740;
+/** Below these widths a side panel would leave the canvas narrower than on a phone. */
+const SIDE_PANEL_MIN_WIDTH = { portrait: 740, landscape: 940 };
 
 type EditorLayoutOptions = {
   isLandscape: boolean;
@@ -13,6 +13,7 @@ type EditorLayoutOptions = {
 
 export function useEditorLayout(): EditorLayoutOptions {
   const { width, isLandscape, isTablet } = useLayout();
-  const hasSidePanel = isTablet && width >= SIDE_PANEL_MIN_WIDTH;
+  const hasSidePanel =
+    isTablet && width >= SIDE_PANEL_MIN_WIDTH[isLandscape ? 'landscape' : 'portrait'];
   return { isLandscape, hasSidePanel, hasBottomToolbar: !hasSidePanel && !isLandscape };
 }

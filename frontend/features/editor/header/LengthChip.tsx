@@ -10,17 +10,18 @@ import { calculateCourseTimes } from '@/domain/rules/calculateCourseTimes';
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 
 /** In a narrower window the time would leave room for only one set tab. */
-const MIN_WINDOW_WIDTH_FOR_TIME = 385;
+const MIN_WINDOW_WIDTH_FOR_TIME = { portrait: 385, landscape: 800 };
 
 /** The length of the dog path and the standard course time. Both follow the finger during a drag. */
 export default function LengthChip(): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const { width } = useLayout();
+  const { width, isLandscape } = useLayout();
   const { openSheet } = useEditorActions();
   const course = useEditorStore((state) => state.previewCourse ?? state.course);
   const length = formatDistance(buildDogPath(course, course.activeSet).totalLength, course.units);
-  const canShowTime = course.rules.speed !== null && width >= MIN_WINDOW_WIDTH_FOR_TIME;
+  const minWindowWidth = MIN_WINDOW_WIDTH_FOR_TIME[isLandscape ? 'landscape' : 'portrait'];
+  const canShowTime = course.rules.speed !== null && width >= minWindowWidth;
   const seconds = canShowTime
     ? calculateCourseTimes(course, course.activeSet).standardSeconds
     : null;

@@ -38,6 +38,9 @@ export default function ShortcutsSheet(): ReactElement {
       <AppText variant="caption" color="textSecondary">
         {t('editor.shortcuts.commandNote')}
       </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {t('editor.shortcuts.mouseNote')}
+      </AppText>
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import type { Course } from '@/domain/course/types';
 import { assertCourseSize } from '@/domain/editing/assertCourseSize';
 import { EditRefusedError } from '@/domain/editing/EditRefusedError';
-import { hasManualDogPath } from '@/domain/path/manualDogPath';
 
 import type {
   CourseEdit,
@@ -11,7 +10,7 @@ import type {
   GetEditorState,
   SetEditorState,
 } from './editorState';
-import { hasSameDesign, pushHistoryStep, restoreDesign, type HistoryStep } from './history';
+import { hasSameDesign, pushHistoryStep, restoreDesign } from './history';
 import { reconcileSelection } from './selection';
 
 function tryEdit(edit: CourseEdit, course: Course): Course | EditRefusedError {
@@ -29,13 +28,6 @@ function addSizeCheck(edit: CourseEdit): CourseEdit {
     assertCourseSize(editedCourse, course);
     return editedCourse;
   };
-}
-
-function shouldOfferPathReset({ before, after }: HistoryStep, isOffered: boolean): boolean {
-  if (after.paths !== before.paths) return false;
-  if (after.obstacles === before.obstacles && after.numberSets === before.numberSets)
-    return isOffered;
-  return after.numberSets.some(({ setNo }) => hasManualDogPath(after, setNo));
 }
 
 export function createDocumentSlice(
@@ -63,7 +55,7 @@ export function createDocumentSlice(
     if (course === state.course) return;
     if (state.isGestureActive) deferredCourse = course;
     else if (hasSameDesign(course, state.course)) showCourse(course);
-    else showCourse(course, { undoStack: [], redoStack: [], isPathResetOffered: false });
+    else showCourse(course, { undoStack: [], redoStack: [] });
   }
 
   function endGesture(): void {
@@ -77,7 +69,7 @@ export function createDocumentSlice(
 
   function applyEdit(edit: CourseEdit): boolean {
     endGesture();
-    const { course, undoStack, isPathResetOffered } = get();
+    const { course, undoStack } = get();
     const result = tryEdit(addSizeCheck(edit), course);
     if (result instanceof EditRefusedError) {
       dependencies.onEditRefused(result);
@@ -89,7 +81,6 @@ export function createDocumentSlice(
     commitCourse(result, {
       undoStack: pushHistoryStep(undoStack, step),
       redoStack: [],
-      isPathResetOffered: shouldOfferPathReset(step, isPathResetOffered),
     });
     return true;
   }
@@ -100,12 +91,10 @@ export function createDocumentSlice(
     isGestureActive: false,
     undoStack: [],
     redoStack: [],
-    isPathResetOffered: false,
 
     applyEdit,
     receiveCourse,
     cancelGesture: endGesture,
-    dismissPathReset: () => set({ isPathResetOffered: false }),
 
     beginGesture: () => {
       endGesture();
@@ -137,19 +126,17 @@ export function createDocumentSlice(
       commitCourse(restoreDesign(course, step.before), {
         undoStack: undoStack.slice(0, -1),
         redoStack: [...redoStack, step],
-        isPathResetOffered: false,
       });
     },
 
     redo: () => {
       endGesture();
-      const { course, undoStack, redoStack, isPathResetOffered } = get();
+      const { course, undoStack, redoStack } = get();
       const step = redoStack.at(-1);
       if (!step) return;
       commitCourse(restoreDesign(course, step.after), {
         undoStack: [...undoStack, step],
         redoStack: redoStack.slice(0, -1),
-        isPathResetOffered: shouldOfferPathReset(step, isPathResetOffered),
       });
     },
 

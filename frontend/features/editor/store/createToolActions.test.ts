@@ -87,3 +87,14 @@ test('deleting in Number mode removes the number and keeps the obstacle', () => 
   expect(getActiveEntries(getState())).toMatchObject([{ number: 1, obstacleId: 'b' }]);
   expect(getState().course.obstacles).toBe(COURSE.obstacles);
 });
+
+test('repeated deletion in Number mode shortens the sequence from the selected number', () => {
+  const { getState } = createTestEditor(COURSE);
+  getState().setMode('number');
+  getState().setSelectedNumber(2);
+
+  getState().deleteSelection();
+  getState().deleteSelection();
+
+  expect(getActiveEntries(getState())).toEqual([]);
+});

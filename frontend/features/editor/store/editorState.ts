@@ -43,8 +43,6 @@ export type DocumentState = {
   isGestureActive: boolean;
   undoStack: HistoryStep[];
   redoStack: HistoryStep[];
-  /** True once obstacles or numbers have changed under a manual dog path. */
-  isPathResetOffered: boolean;
 };
 
 export type DocumentActions = {
@@ -61,7 +59,6 @@ export type DocumentActions = {
   showSet: (setNo: number) => void;
   /** Takes the library's copy of the course whenever that changes. */
   receiveCourse: (course: Course) => void;
-  dismissPathReset: () => void;
 };
 
 /** Tools, selection and view options. None of these is saved with the course. */

@@ -25,6 +25,6 @@ export default function ToolStrip({ tools }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  rowButton: { flexGrow: 1, marginVertical: 1 },
-  gridButton: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', minHeight: 62 },
+  rowButton: { flexGrow: 1, margin: 1 },
+  gridButton: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', minHeight: 62, margin: 1 },
 });
