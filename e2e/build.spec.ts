@@ -19,7 +19,7 @@ test('clicking the map in Build mode scrolls to the whole open row', async ({ pa
   const { x, y } = await locatePoint(page, { x: 17, y: 20 });
   await page.mouse.click(x, y);
 
-  await expect(page.getByRole('button', { name: /^Number 27,/, expanded: true })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^27 Jump/, expanded: true })).toBeInViewport();
   await expect(page.getByText('Along the dog’s path')).toBeInViewport();
 });
 

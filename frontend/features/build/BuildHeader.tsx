@@ -5,6 +5,7 @@ import Chip from '@/components/Chip';
 import IconButton from '@/components/IconButton';
 import OptionSheet from '@/components/OptionSheet';
 import ScreenHeader from '@/components/ScreenHeader';
+import { useLayout } from '@/components/useLayout';
 import type { Course } from '@/domain/course/types';
 import { listSetNumbers } from '@/domain/numbering/numberSets';
 import { buildDogPath } from '@/domain/path/buildDogPath';
@@ -21,17 +22,21 @@ type Props = {
 export default function BuildHeader({ course, setNo, onSetChange, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatLength, openMeasuringSheet } = useMeasuring();
+  const { isTablet } = useLayout();
   const [isSetSheetOpen, setIsSetSheetOpen] = useState(false);
   const { totalLength } = buildDogPath(course, setNo);
   const setOptions = listSetNumbers(course).map((value) => ({
     value,
     label: t('build.set', { setNo: value }),
   }));
+  const hasSetChip = setOptions.length > 1;
+  // Beside the chip, a phone has room for the course's title only.
+  const title = hasSetChip && !isTablet ? course.title : t('build.title', { title: course.title });
 
   return (
     <>
       <ScreenHeader
-        title={t('build.title', { title: course.title })}
+        title={title}
         subtitle={
           totalLength > 0
             ? t('build.dogPathLength', { length: formatLength(totalLength) })
@@ -39,7 +44,7 @@ export default function BuildHeader({ course, setNo, onSetChange, onBack }: Prop
         }
         onBack={onBack}
       >
-        {setOptions.length > 1 && (
+        {hasSetChip && (
           <Chip
             label={t('build.set', { setNo })}
             trailingIcon="chevron-down"

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { layOutMap, tapMap } from '@/dev/testing/canvasGestures';
 import { createCourseFixture, createNumberedCourse } from '@/dev/testing/courseFixtures';
+import { findButtonTexts } from '@/dev/testing/findButtonTexts';
 import { renderApp } from '@/dev/testing/renderApp';
 import { pressControl } from '@/dev/testing/userActions';
 import { getEntries } from '@/domain/course/getEntries';
@@ -55,7 +56,7 @@ describe('selection', () => {
   test('an open row shows the ends and the length of the leg', async () => {
     await renderBuildMode();
 
-    await pressControl('Number 2, A-frame, 10.0 m from 1, 15.0 / 4.0');
+    await pressControl('A-frame');
 
     for (const text of ['Entry', '12.9', 'Exit', '17.1', 'Along the dog’s path', '7.9 m']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
@@ -66,7 +67,7 @@ describe('selection', () => {
     await renderBuildMode();
     await layOutMap();
 
-    await pressControl(/^Number 2/);
+    await pressControl('A-frame');
 
     expect(screen.getByTestId('selection-outline')).toBeOnTheScreen();
   });
@@ -77,7 +78,7 @@ describe('selection', () => {
 
     await tapMap({ x: 25, y: 4 });
 
-    expect(screen.getByRole('button', { name: /^Number 3/ })).toBeExpanded();
+    expect(screen.getByRole('button', { name: '3' })).toBeExpanded();
   });
 
   test('a second tap on a repeated obstacle opens its next number', async () => {
@@ -88,7 +89,7 @@ describe('selection', () => {
     await tapMap({ x: 5, y: 4 });
     await tapMap({ x: 5, y: 4 });
 
-    expect(screen.getByRole('button', { name: /^Number 3/ })).toBeExpanded();
+    expect(screen.getByRole('button', { name: '3' })).toBeExpanded();
   });
 
   test('tapping an unnumbered obstacle opens its row in the checklist', async () => {
@@ -97,21 +98,21 @@ describe('selection', () => {
 
     await tapMap({ x: 25, y: 4 });
 
-    expect(await screen.findByRole('button', { name: /^Tyre, No number/ })).toBeExpanded();
+    expect(await screen.findByRole('button', { name: 'Tyre' })).toBeExpanded();
   });
 });
 
 describe('measuring', () => {
   test.each([
-    ['Feet', 'Number 2, A-frame, 33.0 ft from 1, 49.0 / 13.0'],
-    ['From the top-right corner', 'Number 2, A-frame, 10.0 m from 1, 25.0 / 20.0'],
-    [/^From the centre baseline/, 'Number 2, A-frame, 10.0 m from 1, 15.0 / 8.0 right'],
-  ])('choosing %s gives "%s"', async (option, expectedName) => {
+    ['Feet', ['33.0 ft from 1', '49.0', '13.0']],
+    ['From the top-right corner', ['10.0 m from 1', '25.0', '20.0']],
+    [/^From the centre baseline/, ['10.0 m from 1', '15.0', '8.0', 'right']],
+  ])('choosing %s shows %j', async (option, expectedTexts) => {
     await renderBuildMode();
 
     await chooseMeasuringOption(option);
 
-    expect(await screen.findByRole('button', { name: expectedName })).toBeOnTheScreen();
+    expect(await findButtonTexts('A-frame')).toEqual(['2', 'A-frame', ...expectedTexts]);
   });
 
   test('an obstacle that rounds onto the baseline has no side', async () => {
@@ -119,7 +120,7 @@ describe('measuring', () => {
 
     await chooseMeasuringOption(/^From the centre baseline/);
 
-    expect(await screen.findByRole('button', { name: /5\.0 \/ 0\.0$/ })).toBeOnTheScreen();
+    expect(await findButtonTexts('Jump')).toEqual(['1', 'Jump', 'First obstacle', '5.0', '0.0']);
   });
 
   test('a course in feet is measured in feet by default', async () => {
@@ -136,9 +137,7 @@ describe('measuring', () => {
     screen.unmount();
     await renderApp({ services, server, path: BUILD_PATH });
 
-    expect(
-      await screen.findByRole('button', { name: /^Number 1.*16\.5 \/ 65\.5$/ }),
-    ).toBeOnTheScreen();
+    expect(await findButtonTexts('Jump')).toEqual(['1', 'Jump', 'First obstacle', '16.5', '65.5']);
   });
 });
 
@@ -155,7 +154,17 @@ describe('number sets', () => {
     await pressControl('Set 1');
     await pressControl('Set 2', 'radio');
 
-    expect(await screen.findByRole('button', { name: /^Number 1, Tyre/ })).toBeOnTheScreen();
+    expect(await findButtonTexts('Tyre')).toEqual(['1', 'Tyre', 'First obstacle', '25.0', '4.0']);
+  });
+
+  test('the selected obstacle stays selected under its number in another set', async () => {
+    await renderBuildMode({ ...COURSE, numberSets });
+    await pressControl('Tyre');
+
+    await pressControl('Set 1');
+    await pressControl('Set 2', 'radio');
+
+    expect(await screen.findByRole('button', { name: 'Tyre' })).toBeExpanded();
   });
 
   test('an empty set leads to the checklist', async () => {

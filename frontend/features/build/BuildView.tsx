@@ -8,7 +8,7 @@ import { listSetNumbers } from '@/domain/numbering/numberSets';
 
 import BuildHeader from './BuildHeader';
 import BuildMap from './BuildMap';
-import type { BuildSelection } from './buildSelection';
+import { resolveSelection, type BuildSelection } from './buildSelection';
 import Checklist from './Checklist';
 import EmptyList from './list/EmptyList';
 import MapPanelScreen from './MapPanelScreen';
@@ -41,7 +41,7 @@ export default function BuildView({
   const { t } = useTranslation();
   const [chosenTab, setChosenTab] = useState<(typeof TABS)[number]>('numbers');
   const [chosenSetNo, setChosenSetNo] = useState(course.activeSet);
-  const [selection, setSelection] = useState<BuildSelection | null>(null);
+  const [chosenSelection, setChosenSelection] = useState<BuildSelection | null>(null);
   const ticks = useTicks(storageKey, course.obstacles.map(getPlacementKey));
   useKeepScreenAwake();
 
@@ -49,18 +49,18 @@ export default function BuildView({
   const tab = hasNumbers ? chosenTab : 'checklist';
   // A sync can delete the chosen set while the screen is open.
   const setNo = listSetNumbers(course).includes(chosenSetNo) ? chosenSetNo : course.activeSet;
+  const selection = chosenSelection && resolveSelection(chosenSelection, course, setNo);
   const placedObstacleIds = course.obstacles
     .filter((obstacle) => ticks.tickedKeys.has(getPlacementKey(obstacle)))
     .map((obstacle) => obstacle.id);
 
   function changeSet(newSetNo: number): void {
     setChosenSetNo(newSetNo);
-    setSelection(null);
     onSetChange?.(newSetNo);
   }
 
   function selectFromMap(newSelection: BuildSelection): void {
-    setSelection(newSelection);
+    setChosenSelection(newSelection);
     if (newSelection.number === null) setChosenTab('checklist');
   }
 
@@ -75,7 +75,7 @@ export default function BuildView({
         />
       );
     }
-    const listProps = { course, setNo, selection, onSelect: setSelection };
+    const listProps = { course, setNo, selection, onSelect: setChosenSelection };
     return tab === 'numbers' ? (
       <NumberList key={setNo} onOpenChecklist={() => setChosenTab('checklist')} {...listProps} />
     ) : (

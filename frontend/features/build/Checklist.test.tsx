@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createCourseFixture, createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
@@ -47,7 +47,7 @@ test('the equipment is counted', async () => {
 
 test('ticks survive a restart without a connection', async () => {
   const app = await renderChecklist();
-  app.services.setOnline(false);
+  act(() => app.services.setOnline(false));
   await pressControl(FIRST_JUMP, 'checkbox');
 
   await restartApp(app);

@@ -17,6 +17,8 @@ type Props = {
   header: ReactNode;
   map: ReactNode;
   tabs?: ReactNode;
+  /** The largest fraction of the window's height that the map takes in portrait. */
+  maxMapHeightRatio?: number;
   children: ReactNode;
 };
 
@@ -31,11 +33,13 @@ export default function MapPanelScreen({
   header,
   map,
   tabs,
+  maxMapHeightRatio,
   children,
 }: Props): ReactElement {
   const { width, height, isLandscape, isTablet } = useLayout();
 
-  const maxMapHeight = height * MAX_MAP_HEIGHT_RATIO[isTablet ? 'tablet' : 'phone'];
+  const maxMapHeight =
+    height * (maxMapHeightRatio ?? MAX_MAP_HEIGHT_RATIO[isTablet ? 'tablet' : 'phone']);
   const mapHeight = Math.min(getFittedMapHeight(ringSize, width), maxMapHeight);
   const panelWidth = clamp(
     width * SIDE_PANEL_WIDTH.ratio,

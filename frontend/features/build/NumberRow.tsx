@@ -42,7 +42,6 @@ export default function NumberRow({ item, isSelected, onPress }: Props): ReactEl
           </AppText>
         </View>
       }
-      iconLabel={t('build.numbers.number', { number })}
       title={formatEquipment(obstacle)}
       caption={caption}
       point={obstacle}

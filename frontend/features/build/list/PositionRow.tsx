@@ -7,7 +7,6 @@ import PressableSurface from '@/components/PressableSurface';
 import { COLORS, RADII, SPACING, type ColorName } from '@/constants/theme';
 import type { Point } from '@/domain/course/types';
 
-import { useMeasuring } from '../measuring/useMeasuring';
 import CoordinateCells from './CoordinateCells';
 import DetailLine, { type RowDetail } from './DetailLine';
 
@@ -23,9 +22,8 @@ type Props = {
   onPress: () => void;
   status?: { label: string; color: ColorName };
   caption?: string;
-  /** A picture at the start of the row. Screen readers get `iconLabel` instead. */
+  /** A picture at the start of the row. */
   icon?: ReactElement;
-  iconLabel?: string;
   /** A control at the start of the row, pressed independently of it. */
   checkbox?: ReactElement;
 };
@@ -40,19 +38,15 @@ export default function PositionRow({
   status,
   caption,
   icon,
-  iconLabel,
   checkbox,
 }: Props): ReactElement {
-  const { formatPosition } = useMeasuring();
   const { fontScale } = useWindowDimensions();
-  const labelParts = [iconLabel, title, status?.label, caption, formatPosition(point)];
 
   return (
     <Card isSelected={isSelected} style={styles.card}>
       <View style={styles.controls}>
         {checkbox}
         <PressableSurface
-          aria-label={labelParts.filter(Boolean).join(', ')}
           aria-expanded={isSelected}
           onPress={() => onPress()}
           style={styles.button}

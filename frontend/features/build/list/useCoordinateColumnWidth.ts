@@ -6,7 +6,7 @@ import type { Units } from '@/domain/course/types';
 import { useMeasuring } from '../measuring/useMeasuring';
 
 /** Fits "60.0" and "197.0" in the large digits, with a gap before them. */
-const COLUMN_WIDTHS: Record<Units, number> = { m: 66, ft: 74 };
+const COLUMN_WIDTHS: Record<Units, number> = { m: 70, ft: 78 };
 
 export function useCoordinateColumnWidth(): number {
   const { units } = useMeasuring();

@@ -31,7 +31,10 @@ export default function CompareMap({
   selectedKey,
   onSelect,
 }: Props): ReactElement {
-  const hasSelection = markers.some(({ key }) => key === selectedKey);
+  const selectedMarker = markers.find(({ key }) => key === selectedKey);
+  const markersInDrawingOrder = selectedMarker
+    ? [...markers.filter((marker) => marker !== selectedMarker), selectedMarker]
+    : markers;
   const pendingPairings = markers
     .filter(({ symbol }) => symbol !== 'done')
     .map(({ pairing }) => pairing);
@@ -68,27 +71,27 @@ export default function CompareMap({
         {!areRingSizesEqual(sourceCourse, targetCourse) && (
           <SourceRingOutline ringSize={sourceCourse} projection={projection} />
         )}
+        {workAreas.length > 1 &&
+          workAreas.map((workArea, index) => (
+            <WorkAreaOutline
+              key={index}
+              personNumber={index + 1}
+              workArea={workArea}
+              projection={projection}
+            />
+          ))}
         <ObstacleLayer obstacles={movedSources} projection={projection} isFaded />
         <ObstacleLayer obstacles={removedSources} projection={projection} />
-        {markers.map(({ key, symbol, pairing }) => (
+        {markersInDrawingOrder.map(({ key, symbol, pairing }) => (
           <ChangeMarker
             key={key}
             symbol={symbol}
             pairing={pairing}
             projection={projection}
             isSelected={key === selectedKey}
-            isDimmed={hasSelection && key !== selectedKey}
+            isDimmed={selectedMarker !== undefined && key !== selectedKey}
           />
         ))}
-        {workAreas.length > 1 &&
-          workAreas.map(({ bounds }, index) => (
-            <WorkAreaOutline
-              key={index}
-              personNumber={index + 1}
-              bounds={bounds}
-              projection={projection}
-            />
-          ))}
       </>
     );
   }

@@ -1,40 +1,64 @@
 import type { ReactElement } from 'react';
-import { Rect } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 
 import MapText from '@/components/course-map/layers/MapText';
 import { COLORS } from '@/constants/theme';
 import { projectPoint, type Projection } from '@/domain/camera/projection';
-import type { Bounds } from '@/domain/geometry/bounds';
+import { getLatestObstacle } from '@/domain/compare/obstaclePairing';
+import type { WorkArea } from '@/domain/compare/splitStepsByArea';
+import type { Point } from '@/domain/course/types';
+import { getDistance } from '@/domain/geometry/vector';
 
-const LABEL_SIZE = 20;
+const LABEL_WIDTH = 32;
+const LABEL_HEIGHT = 20;
+const PERSON_PATH_DATA = 'M7 7a3 3 0 1 0 6 0a3 3 0 1 0 -6 0M5 16a5 5 0 0 1 10 0Z';
 
-type Props = { personNumber: number; bounds: Bounds; projection: Projection };
+type Props = { personNumber: number; workArea: WorkArea; projection: Projection };
 
-export default function WorkAreaOutline({ personNumber, bounds, projection }: Props): ReactElement {
-  const { screenX: left, screenY: top } = projectPoint(projection, {
-    x: bounds.minX,
-    y: bounds.maxY,
-  });
+/** Returns the corner of `bounds` that is farthest from its nearest step. */
+function findLabelCorner({ bounds, steps }: WorkArea): Point {
+  const getClearance = (corner: Point): number =>
+    Math.min(...steps.map((step) => getDistance(corner, getLatestObstacle(step))));
+  return [bounds.maxY, bounds.minY]
+    .flatMap((y) => [bounds.minX, bounds.maxX].map((x) => ({ x, y })))
+    .reduce((best, corner) => (getClearance(corner) > getClearance(best) ? corner : best));
+}
+
+export default function WorkAreaOutline({
+  personNumber,
+  workArea,
+  projection,
+}: Props): ReactElement {
+  const { minX, minY, maxX, maxY } = workArea.bounds;
+  const topLeft = projectPoint(projection, { x: minX, y: maxY });
+  const labelCorner = findLabelCorner(workArea);
+  const { screenX, screenY } = projectPoint(projection, labelCorner);
+  const labelLeft = labelCorner.x === minX ? screenX : screenX - LABEL_WIDTH;
+  const labelTop = labelCorner.y === maxY ? screenY : screenY - LABEL_HEIGHT;
+
   return (
     <>
       <Rect
         testID="work-area"
-        x={left}
-        y={top}
-        width={(bounds.maxX - bounds.minX) * projection.scale}
-        height={(bounds.maxY - bounds.minY) * projection.scale}
+        x={topLeft.screenX}
+        y={topLeft.screenY}
+        width={(maxX - minX) * projection.scale}
+        height={(maxY - minY) * projection.scale}
         fill="none"
         stroke={COLORS.text}
         strokeWidth={2}
       />
-      <Rect x={left} y={top} width={LABEL_SIZE} height={LABEL_SIZE} rx={3} fill={COLORS.text} />
-      <MapText
-        screenX={left + LABEL_SIZE / 2}
-        screenY={top + LABEL_SIZE / 2}
-        text={String(personNumber)}
-        fontSize={14}
-        color={COLORS.textInverse}
-      />
+      <G transform={[1, 0, 0, 1, labelLeft, labelTop]}>
+        <Rect width={LABEL_WIDTH} height={LABEL_HEIGHT} rx={3} fill={COLORS.text} />
+        <Path d={PERSON_PATH_DATA} fill={COLORS.textInverse} />
+        <MapText
+          screenX={23}
+          screenY={LABEL_HEIGHT / 2}
+          text={String(personNumber)}
+          fontSize={14}
+          color={COLORS.textInverse}
+        />
+      </G>
     </>
   );
 }
