@@ -12,6 +12,7 @@ import MeasuredView from './camera/MeasuredView';
 import { DRAG_THRESHOLD, getTouchRadius } from './camera/touchMetrics';
 import { useCameraGesture } from './camera/useCameraGesture';
 import { useMapCamera } from './camera/useMapCamera';
+import { useRevealedPoint } from './camera/useRevealedPoint';
 import MapContent, { type MapContentProps } from './MapContent';
 import { chooseSymbolScale } from './mapLayout';
 import MapSvg from './MapSvg';
@@ -22,6 +23,8 @@ import { useMapDescription } from './useMapDescription';
 type Props = MapContentProps & {
   /** The area that the fitted view shows, from ring coordinate (0, 0). By default it is the ring. */
   fitSize?: RingSize;
+  /** A zoomed map pans to this point when it changes and is out of view. */
+  revealedPoint?: Point;
   /** Called for a tap on an obstacle, or on one of its numbers. */
   onPressObstacle?: (obstacleId: string, number?: number) => void;
   /** Called on every tap. `touchRadius` is the reach of a finger, in metres. */
@@ -40,6 +43,7 @@ export default function ZoomableCourseMap(props: Props): ReactElement {
 function MeasuredMap({
   viewSize,
   fitSize,
+  revealedPoint,
   onPressObstacle,
   onPressPoint,
   ...contentProps
@@ -48,6 +52,7 @@ function MeasuredMap({
   const description = useMapDescription(course);
   const camera = useMapCamera(fitSize ?? course, viewSize, false);
   const cameraGesture = useCameraGesture(camera);
+  useRevealedPoint(camera, revealedPoint);
   const { projection } = camera;
   const scene = useMapScene(
     { symbolScale: chooseSymbolScale(projection), ...contentProps },

@@ -10,7 +10,7 @@ import { clamp } from '@/domain/geometry/clamp';
 /** Returns the space around the ring, in points. The left and bottom margins hold the rulers. */
 export function getMapMargins(symbolScale: number): ScreenRect {
   return {
-    left: 28 * symbolScale,
+    left: 30 * symbolScale,
     top: 10 * symbolScale,
     right: 14 * symbolScale,
     bottom: 22 * symbolScale,

@@ -28,12 +28,12 @@ async function layOutView(testID: string, width: number, height: number): Promis
 }
 
 /** Gives the editor's canvas a size. It draws nothing and takes no gesture before this. */
-export function layOutCanvas(width = 842, height = 600): Promise<void> {
+export function layOutCanvas(width = 844, height = 600): Promise<void> {
   return layOutView('editor-canvas', width, height);
 }
 
 /** Gives the read-only map of Build mode, Compare or a shared course a size. */
-export function layOutMap(width = 842, height = 600): Promise<void> {
+export function layOutMap(width = 844, height = 600): Promise<void> {
   return layOutView('course-map', width, height);
 }
 

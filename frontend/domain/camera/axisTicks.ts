@@ -35,10 +35,13 @@ export function listRulerTicks(axis: Axis, minSpacing: number, units: Units): Ax
   const step = steps.find((candidate) => convertToMetres(candidate, units) >= minSpacing);
   const ticks = listTicks(axis, step ?? steps[steps.length - 1], units);
   const endTicks = [0, axis.length]
-    .filter((end) => ticks.every((tick) => Math.abs(tick.coordinate - end) >= minSpacing * 0.7))
     .map((end) => ({
       coordinate: end,
-      value: convertFromMetres(Math.abs(end - axis.zero), units),
-    }));
+      value: Number(convertFromMetres(Math.abs(end - axis.zero), units).toFixed(1)),
+    }))
+    .filter(({ coordinate, value }) => {
+      const requiredSpacing = minSpacing * (Number.isInteger(value) ? 0.7 : 1);
+      return ticks.every((tick) => Math.abs(tick.coordinate - coordinate) >= requiredSpacing);
+    });
   return [...ticks, ...endTicks];
 }

@@ -16,10 +16,11 @@ const DISTANCE_STEPS = [0, 0.5, 1, 1.7, 2.6];
 const NOTE_ANGLES = [180, 0, 135, -135, 45, -45, 90, -90];
 const LEG_FRACTIONS = [0.5, 0.43, 0.57, 0.36, 0.64, 0.28, 0.72];
 
-/** A jump may be crossed at an angle, but its approach side is perpendicular to the bar. */
 function getApproachPose({ obstacle, entry, length }: Passage): Pose {
   const { traversal } = OBSTACLE_SPECS[obstacle.kind];
-  if (length > 0 || traversal === 'around' || traversal === 'anySide') return entry;
+  if (traversal === 'around') return createPose(obstacle, entry.heading);
+  if (length > 0) return entry;
+  // A jump may be crossed at an angle, but its approach side is perpendicular to the bar.
   const isReversed = Math.abs(getAngleDifference(obstacle.rotation, entry.heading)) > 90;
   return createPose(entry, obstacle.rotation + (isReversed ? 180 : 0));
 }
@@ -58,7 +59,7 @@ export function createNoteRequest(anchor: Pose, shape: LabelShape): LabelRequest
   const listCandidates = (): LabelCandidate[] =>
     DISTANCE_STEPS.flatMap((step) =>
       NOTE_ANGLES.map((angle, angleIndex) => ({
-        center: getAdjacentCenter(anchor, angle, 0.3 + (1.2 + step) * shape.radius, shape),
+        center: getAdjacentCenter(anchor, angle, 0.35 + (1.2 + step) * shape.radius, shape),
         cost: step * 0.3 + angleIndex * 0.015,
       })),
     );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import IconButton from '@/components/IconButton';
 import { SPACING } from '@/constants/theme';
 
-import { FITTED_CAMERA, isSameCamera } from './cameraMath';
+import { FITTED_CAMERA } from './cameraMath';
 import type { MapCamera } from './useMapCamera';
 
 type Props = { camera: MapCamera; children?: ReactNode };
@@ -16,7 +16,7 @@ export default function CameraControls({ camera, children }: Props): ReactElemen
   return (
     <View style={styles.controls}>
       {children}
-      {!isSameCamera(camera.settledCamera, FITTED_CAMERA) && (
+      {!camera.isFitted && (
         <IconButton
           icon="scan-outline"
           label={t('map.fitRing')}

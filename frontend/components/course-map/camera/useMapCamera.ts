@@ -14,6 +14,7 @@ export type MapCamera = {
   liveCamera: SharedValue<Camera>;
   /** The camera at the end of the last pan or zoom. Text and lines are sized for it. */
   settledCamera: Camera;
+  isFitted: boolean;
   /** The projection of `settledCamera`. */
   projection: Projection;
   settleCamera: (camera: Camera) => void;
@@ -44,6 +45,7 @@ export function useMapCamera(
     fittedProjection,
     liveCamera,
     settledCamera,
+    isFitted: isSameCamera(settledCamera, FITTED_CAMERA),
     projection: applyCamera(fittedProjection, settledCamera),
     settleCamera,
     setCamera,

@@ -12,7 +12,7 @@ const LABEL_STYLES: Record<LabelType, { textColor: string; stroke: string; fillO
   {
     number: { textColor: COLORS.textStrong, stroke: MAP_COLORS.outline, fillOpacity: 1 },
     legLength: { textColor: COLORS.text, stroke: COLORS.borderStrong, fillOpacity: 1 },
-    caption: { textColor: COLORS.textStrong, stroke: 'none', fillOpacity: 0.75 },
+    caption: { textColor: COLORS.textStrong, stroke: 'none', fillOpacity: 0 },
     coordinates: { textColor: COLORS.selection, stroke: 'none', fillOpacity: 0.85 },
   };
 

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { COLORS } from '@/constants/theme';
+import { memoizeByFirstArgument } from '@/domain/cache/memoizeByFirstArgument';
 import type { Projection } from '@/domain/camera/projection';
+import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Obstacle, Point } from '@/domain/course/types';
 import { movePoint, type Pose } from '@/domain/geometry/vector';
 import { getCenterLine } from '@/domain/obstacles/centerLine';
@@ -40,17 +42,20 @@ function traceHalfOutline(centerLine: Pose[], halfWidth: number, margin: number)
   ];
 }
 
-function formatOutline(obstacle: Obstacle, margin: number): string {
-  const halfWidth = OBSTACLE_SPECS[obstacle.kind].across / 2;
-  const centerLine = getCenterLine(obstacle);
-  const reversedLine = centerLine
-    .map((pose) => ({ ...pose, heading: pose.heading + 180 }))
-    .reverse();
-  return formatPolygon([
-    ...traceHalfOutline(centerLine, halfWidth, margin),
-    ...traceHalfOutline(reversedLine, halfWidth, margin),
-  ]);
-}
+const formatOutline = memoizeByFirstArgument(
+  2 * COURSE_LIMITS.obstacleCount,
+  (obstacle: Obstacle, margin: number): string => {
+    const halfWidth = OBSTACLE_SPECS[obstacle.kind].across / 2;
+    const centerLine = getCenterLine(obstacle);
+    const reversedLine = centerLine
+      .map((pose) => ({ ...pose, heading: pose.heading + 180 }))
+      .reverse();
+    return formatPolygon([
+      ...traceHalfOutline(centerLine, halfWidth, margin),
+      ...traceHalfOutline(reversedLine, halfWidth, margin),
+    ]);
+  },
+);
 
 /** A tinted, rounded outline around each of `obstacles`. */
 export default function OutlineLayer({

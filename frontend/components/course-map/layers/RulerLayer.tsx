@@ -85,7 +85,7 @@ export default function RulerLayer({
         .map(({ coordinate, value, screenY }) => (
           <MapText
             key={coordinate}
-            screenX={leftEdge - 6 * symbolScale}
+            screenX={leftEdge - (value === 0 ? 8 : 6) * symbolScale}
             screenY={screenY}
             text={formatTick(value)}
             anchor="end"

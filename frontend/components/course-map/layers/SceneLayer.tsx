@@ -4,7 +4,7 @@ import { projectPoint } from '@/domain/camera/projection';
 import { getPoseAtDistance } from '@/domain/geometry/polyline';
 import type { Pose } from '@/domain/geometry/vector';
 
-import type { MapScene } from '../scene/types';
+import type { MapLabel, MapScene } from '../scene/types';
 import LabelBadge from './LabelBadge';
 import ObstacleLayer from './ObstacleLayer';
 import PathLayer from './PathLayer';
@@ -31,6 +31,13 @@ function listDogArrows({ legs, labels, options }: MapScene): Pose[] {
 export default function SceneLayer({ scene, highlightedNumber }: Props): ReactElement {
   const { projection, symbolScale } = scene.options;
   const layerProps = { projection, symbolScale };
+  const isHighlighted = ({ type, text }: MapLabel): boolean =>
+    type === 'number' && text === String(highlightedNumber);
+  // Where labels overlap for lack of room, the highlighted one and then the numbers are on top.
+  const labels = scene.labels
+    .filter((label) => !isHighlighted(label))
+    .sort((first, second) => Number(first.type === 'number') - Number(second.type === 'number'))
+    .concat(scene.labels.filter(isHighlighted));
 
   return (
     <>
@@ -56,14 +63,14 @@ export default function SceneLayer({ scene, highlightedNumber }: Props): ReactEl
         {...layerProps}
       />
       <ObstacleLayer obstacles={scene.obstacles} {...layerProps} />
-      {scene.labels.map(({ key, type, text, center }) => (
+      {labels.map((label) => (
         <LabelBadge
-          key={key}
-          type={type}
-          text={text}
+          key={label.key}
+          type={label.type}
+          text={label.text}
           symbolScale={symbolScale}
-          isHighlighted={type === 'number' && text === String(highlightedNumber)}
-          {...projectPoint(projection, center)}
+          isHighlighted={isHighlighted(label)}
+          {...projectPoint(projection, label.center)}
         />
       ))}
     </>

@@ -41,7 +41,7 @@ export function buildMapScene(course: Course, options: SceneOptions): MapScene {
   const centers = placeLabels(requests, {
     ring: course,
     obstacles: items.obstacles,
-    lines: items.dogLines,
+    lines: [...items.dogLines, ...items.strokes.map(({ points }) => points)],
   });
   const labels = requests.map((request, index) => ({ ...request, center: centers[index] }));
   return { ...items, labels, options };

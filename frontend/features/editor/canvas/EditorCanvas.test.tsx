@@ -102,13 +102,13 @@ test('a selected obstacle shows the lengths of its two legs', async () => {
   expect(getMapLabels('legLength')).toEqual(['6.0', '7.0']);
 });
 
-test('an obstacle dragged onto another gets a warning outline', async () => {
+test('dragging an obstacle onto another gives both a warning outline', async () => {
   await renderCanvas(createNumberedCourse(JUMP_POINTS));
   expect(screen.queryByTestId('warning-outline')).toBeNull();
 
   await dragCanvas({ x: 10, y: 10 }, { x: 17, y: 11 });
 
-  expect(screen.getByTestId('warning-outline')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('warning-outline')).toHaveLength(2);
 });
 
 test('start and finish lines are labelled', async () => {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import CameraControls from '@/components/course-map/camera/CameraControls';
 import CameraGroup from '@/components/course-map/camera/CameraGroup';
-import { FITTED_CAMERA, isSameCamera } from '@/components/course-map/camera/cameraMath';
+import { FITTED_CAMERA } from '@/components/course-map/camera/cameraMath';
 import LiveRulers from '@/components/course-map/camera/LiveRulers';
 import MapViewport from '@/components/course-map/camera/MapViewport';
 import MeasuredView from '@/components/course-map/camera/MeasuredView';
@@ -44,9 +44,8 @@ function MeasuredCanvas({ viewSize }: { viewSize: ViewSize }): ReactElement {
   const camera = useMapCamera(course, viewSize, isViewRotated);
   const scene = useEditorScene(camera.projection);
 
-  const [isPanToolSelected, setPanToolSelected] = useState(false);
-  const hasPanTool = desktopInput !== null && !isSameCamera(camera.settledCamera, FITTED_CAMERA);
-  const isPanToolActive = hasPanTool && isPanToolSelected;
+  const [isPanToolActive, setPanToolActive] = useState(false);
+  const hasPanTool = desktopInput !== null && (isPanToolActive || !camera.isFitted);
 
   const [controller] = useState(() => createCanvasController(store, playHaptic));
   const gesture = useCanvasGesture({ controller, camera, scene, isPanToolActive });
@@ -96,7 +95,7 @@ function MeasuredCanvas({ viewSize }: { viewSize: ViewSize }): ReactElement {
             icon={isPanToolActive ? 'hand-left' : 'hand-left-outline'}
             label={t(isPanToolActive ? 'map.stopMovingView' : 'map.moveView')}
             variant={isPanToolActive ? 'primary' : 'outlined'}
-            onPress={() => setPanToolSelected(!isPanToolSelected)}
+            onPress={() => setPanToolActive(!isPanToolActive)}
           />
         )}
       </CameraControls>

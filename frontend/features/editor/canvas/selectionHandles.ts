@@ -3,7 +3,7 @@ import type { Obstacle, Point, RingSize } from '@/domain/course/types';
 import { getGroupBounds } from '@/domain/editing/clampToRing';
 import { findObstacles } from '@/domain/editing/findObstacles';
 import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
-import { getDistance, movePoint } from '@/domain/geometry/vector';
+import { movePoint } from '@/domain/geometry/vector';
 import {
   getCenterLinePose,
   getObstacleCurve,
@@ -72,7 +72,8 @@ function listHandles(obstacles: Obstacle[], ring: RingSize, gap: number): Select
   if (obstacles.length === 1 && obstacles[0].kind === 'tunnel')
     return listTunnelHandles(obstacles[0], gap);
 
-  const getOverhang = (point: Point): number => getDistance(point, clampPointToRing(point, ring));
+  const getOverhang = ({ x, y }: Point): number =>
+    Math.max(0, -x, -y, x - ring.width, y - ring.length);
   const [rotatePosition, movePosition] = listHandlePositions(obstacles, gap).sort(
     (first, second) => getOverhang(first) - getOverhang(second),
   );

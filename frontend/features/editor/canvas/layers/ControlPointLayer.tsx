@@ -8,7 +8,6 @@ import {
 } from '@/components/course-map/svgPathData';
 import { COLORS, MAP_COLORS } from '@/constants/theme';
 import type { Projection } from '@/domain/camera/projection';
-import type { Course } from '@/domain/course/types';
 import { clamp } from '@/domain/geometry/clamp';
 import { getDogPathControlPoints } from '@/domain/path/manualDogPath';
 
@@ -17,9 +16,10 @@ import { useEditorStore } from '../../store/useEditorStore';
 /** In points. */
 const SELECTED_RADIUS = 8;
 
-type Props = { course: Course; projection: Projection };
+type Props = { projection: Projection };
 
-export default function ControlPointLayer({ course, projection }: Props): ReactElement {
+export default function ControlPointLayer({ projection }: Props): ReactElement {
+  const course = useEditorStore((state) => state.previewCourse ?? state.course);
   const selectedIndex = useEditorStore((state) => state.selectedControlPointIndex);
   const points = getDogPathControlPoints(course, course.activeSet);
   const selectedPoint = selectedIndex === null ? undefined : points[selectedIndex];
