@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from '@/components/Card';
 import Chip from '@/components/Chip';
+import ChipGroup from '@/components/ChipGroup';
 import PathLegendSample from '@/components/course-map/PathLegendSample';
+import Icon, { type IconName } from '@/components/Icon';
 import SwitchRow from '@/components/SwitchRow';
 import { SPACING } from '@/constants/theme';
 import type { Course, PathKind } from '@/domain/course/types';
@@ -16,6 +18,15 @@ type Props = {
   options: ExportOptions;
   onChange: (changes: Partial<ExportOptions>) => void;
 };
+
+/** Gives an icon the width of a path sample, so that the labels of all rows align. */
+function renderIcon(name: IconName): ReactElement {
+  return (
+    <View style={styles.icon}>
+      <Icon name={name} />
+    </View>
+  );
+}
 
 export default function CourseMapOptions({ course, options, onChange }: Props): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +54,7 @@ export default function CourseMapOptions({ course, options, onChange }: Props): 
   return (
     <>
       {course.numberSets.length > 1 && (
-        <View role="radiogroup" aria-label={t('export.options.numberSet')} style={styles.sets}>
+        <ChipGroup role="radiogroup" aria-label={t('export.options.numberSet')}>
           {course.numberSets.map(({ setNo }) => (
             <Chip
               key={setNo}
@@ -53,31 +64,39 @@ export default function CourseMapOptions({ course, options, onChange }: Props): 
               onPress={() => onChange({ setNo })}
             />
           ))}
-        </View>
+        </ChipGroup>
       )}
-      <Card style={styles.card}>{PATH_KINDS.map(renderPathSwitch)}</Card>
       <Card style={styles.card}>
+        {PATH_KINDS.map(renderPathSwitch)}
         <SwitchRow
-          icon="resize-outline"
+          icon={renderIcon('resize-outline')}
           label={t('export.options.legLengths')}
           isDisabled={!hasDogPath}
           value={hasDogPath && options.showLegLengths}
           onChange={(showLegLengths) => onChange({ showLegLengths })}
         />
         <SwitchRow
-          icon="stopwatch-outline"
+          icon={renderIcon('stopwatch-outline')}
           label={t('export.options.courseTimes')}
           description={isSpeedMissing ? t('export.options.needsSpeed') : undefined}
           isDisabled={!hasDogPath}
           value={hasDogPath && options.showCourseTimes}
           onChange={(showCourseTimes) => onChange({ showCourseTimes })}
         />
+        {course.labels.length > 0 && (
+          <SwitchRow
+            icon={renderIcon('pricetags-outline')}
+            label={t('courses.fields.labels')}
+            value={options.showLabels}
+            onChange={(showLabels) => onChange({ showLabels })}
+          />
+        )}
       </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  sets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   card: { padding: SPACING.xs },
+  icon: { width: 34, alignItems: 'center' },
 });

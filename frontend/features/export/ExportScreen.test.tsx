@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import type { InMemoryServices } from '@/dev/createInMemoryServices';
 import { createCourseFixture, createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { flushUpdates, renderApp } from '@/dev/testing/renderApp';
+import { pressControl } from '@/dev/testing/userActions';
 import type { Course } from '@/domain/course/types';
 
 /** Three jumps in a line, 7.5 m apart. */
@@ -26,10 +27,6 @@ async function renderExport(course: Course, query = ''): Promise<InMemoryService
   return services;
 }
 
-function pressControl(role: string, name: string | RegExp): void {
-  fireEvent.press(screen.getByRole(role, { name }));
-}
-
 function listCaptureViewTexts(): string[] {
   return screen
     .getByTestId('capture-view', { includeHiddenElements: true })
@@ -45,7 +42,7 @@ async function shareImage(services: InMemoryServices): Promise<string[]> {
     capturedTexts = listCaptureViewTexts();
     return capturePng(view);
   });
-  pressControl('button', 'Share image');
+  await pressControl('Share image');
   await waitFor(() => expect(services.sharedFiles).toHaveLength(1));
   await flushUpdates();
   return capturedTexts;
@@ -92,7 +89,7 @@ test('the preview follows the chosen set', async () => {
   fireEvent(preview, 'layout', { nativeEvent: { layout: { width: 360, height: 300 } } });
   expect(within(preview).getByText('7.5 m')).toBeOnTheScreen();
 
-  pressControl('radio', 'Set 1');
+  await pressControl('Set 1', 'radio');
 
   expect(within(preview).getByText('15.0 m')).toBeOnTheScreen();
 });
@@ -105,7 +102,7 @@ test('the legend lists only the paths that are drawn and switched on', async () 
   const services = await renderExport(
     createLineCourse({ paths: [{ setNo: 1, kind: 'judge', isManual: true, points }] }),
   );
-  pressControl('switch', 'Dog path');
+  await pressControl('Dog path', 'switch');
 
   const texts = await shareImage(services);
 
@@ -120,7 +117,7 @@ test('a path that is hidden in the editor starts switched off', async () => {
 
 test('the leg lengths option labels every leg', async () => {
   const services = await renderExport(createLineCourse());
-  pressControl('switch', 'Leg lengths');
+  await pressControl('Leg lengths', 'switch');
 
   const texts = await shareImage(services);
 
@@ -130,16 +127,25 @@ test('the leg lengths option labels every leg', async () => {
 test('the course times option adds the standard and maximum time', async () => {
   const course = createLineCourse();
   const services = await renderExport({ ...course, rules: { ...course.rules, speed: 4 } });
-  pressControl('switch', 'Course times');
+  await pressControl('Course times', 'switch');
 
   const texts = await shareImage(services);
 
   expect(texts).toEqual(expect.arrayContaining(['Standard time', '4 s', 'Maximum time', '6 s']));
 });
 
+test('the labels option adds the labels', async () => {
+  const services = await renderExport(createLineCourse({ labels: ['training', 'wraps'] }));
+  await pressControl('Labels', 'switch');
+
+  const texts = await shareImage(services);
+
+  expect(texts).toContain('training, wraps');
+});
+
 test('a crew copy has coordinates and equipment but no numbers', async () => {
   const services = await renderExport(createLineCourse());
-  pressControl('radio', 'Crew copy');
+  await pressControl('Crew copy', 'radio');
 
   const texts = await shareImage(services);
 
@@ -149,11 +155,10 @@ test('a crew copy has coordinates and equipment but no numbers', async () => {
 
 test('a crew copy measures from the chosen corner', async () => {
   const services = await renderExport(createLineCourse());
-  pressControl('radio', 'Crew copy');
-  pressControl('button', /From the bottom-left corner/);
-  pressControl('radio', 'From the top-right corner');
-  pressControl('button', 'Done');
-  await screen.findByRole('button', { name: /From the top-right corner/ });
+  await pressControl('Crew copy', 'radio');
+  await pressControl(/From the bottom-left corner/);
+  await pressControl('From the top-right corner', 'radio');
+  await pressControl('Done');
 
   const texts = await shareImage(services);
 
@@ -169,7 +174,7 @@ test('a course without numbers disables the options that need a dog path', async
 test('Print opens the print dialog instead of the share sheet', async () => {
   const services = await renderExport(createLineCourse());
 
-  pressControl('button', 'Print');
+  await pressControl('Print');
 
   await waitFor(() => expect(services.printJobs).toHaveLength(1));
   await flushUpdates();
@@ -180,7 +185,7 @@ test('a failed capture shows the error until an export succeeds', async () => {
   const services = await renderExport(createLineCourse());
   jest.spyOn(services.imageCapture, 'capturePng').mockRejectedValueOnce(new Error('Out of memory'));
 
-  pressControl('button', 'Share image');
+  await pressControl('Share image');
 
   expect(await screen.findByText('Export failed, try again')).toBeOnTheScreen();
   await shareImage(services);

@@ -18,8 +18,9 @@ import ExportOptionsPanel from './ExportOptionsPanel';
 import ExportPreview from './ExportPreview';
 import { estimateSheetAspectRatio } from './sheet/sheetLayout';
 
-/** In portrait, the rest of the window's height is kept for the options. */
-const MAX_PREVIEW_HEIGHT_RATIO = 0.46;
+/** In portrait, the preview gets this share of the height, or all that the controls leave. */
+const PREVIEW_HEIGHT_RATIO = 0.42;
+const CONTROLS_HEIGHT = 540;
 
 export default function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ export default function ExportScreen({ route }: ScreenProps<'Export'>): ReactEle
   const options = { ...createExportOptions(course, route.params.hiddenPaths), ...changedOptions };
   const previewHeight = Math.min(
     (width - 2 * SPACING.md) / estimateSheetAspectRatio(course, 'course'),
-    height * MAX_PREVIEW_HEIGHT_RATIO,
+    Math.max(height * PREVIEW_HEIGHT_RATIO, height - CONTROLS_HEIGHT),
   );
 
   return (

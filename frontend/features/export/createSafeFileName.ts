@@ -1,10 +1,9 @@
 import { cleanText } from '@/domain/text/cleanText';
-import { truncateText } from '@/domain/text/truncateText';
 
 const FALLBACK_BASE_NAME = 'Pawcours';
 
-/** At four bytes a character, this stays below the usual limit of 255 bytes. */
-const MAX_BASE_NAME_LENGTH = 60;
+/** In UTF-16 code units. At up to three bytes each, this stays below the usual limit of 255 bytes. */
+const MAX_BASE_NAME_LENGTH = 80;
 
 const QUOTATION_MARK_PATTERN = /["`“”„«»]/g;
 
@@ -19,7 +18,8 @@ export function createSafeFileName(title: string, extension: string): string {
   const safeTitle = cleanText(
     title.replace(QUOTATION_MARK_PATTERN, '').replace(UNSAFE_CHARACTER_PATTERN, ' '),
   );
-  const baseName = truncateText(safeTitle, MAX_BASE_NAME_LENGTH)
+  // The second cleanText drops a surrogate pair that slice has split.
+  const baseName = cleanText(safeTitle.slice(0, MAX_BASE_NAME_LENGTH))
     .replace(EDGE_PUNCTUATION_PATTERN, '')
     .replace(WINDOWS_DEVICE_NAME_PATTERN, '$1_');
   return `${baseName || FALLBACK_BASE_NAME}.${extension}`;

@@ -10,6 +10,7 @@ export type ExportOptions = {
   visiblePaths: Record<PathKind, boolean>;
   showLegLengths: boolean;
   showCourseTimes: boolean;
+  showLabels: boolean;
 };
 
 export function hasPath(course: Course, setNo: number, kind: PathKind): boolean {
@@ -32,5 +33,6 @@ export function createExportOptions(course: Course, hiddenPaths = ''): ExportOpt
     },
     showLegLengths: false,
     showCourseTimes: false,
+    showLabels: false,
   };
 }

@@ -9,6 +9,8 @@ import { describeCourseClass } from '@/features/courses/describeCourseClass';
 
 import SheetText from './SheetText';
 
+const LONG_TITLE_LENGTH = 36;
+
 type Props = { course: Course; isCrewCopy: boolean; scale: number };
 
 export default function SheetHeader({ course, isCrewCopy, scale }: Props): ReactElement {
@@ -22,7 +24,10 @@ export default function SheetHeader({ course, isCrewCopy, scale }: Props): React
     <View style={{ gap: 8 * scale }}>
       <View style={[styles.row, { gap: 20 * scale }]}>
         <View style={styles.titles}>
-          <SheetText variant="title" scale={scale}>
+          <SheetText
+            variant={course.title.length > LONG_TITLE_LENGTH ? 'longTitle' : 'title'}
+            scale={scale}
+          >
             {course.title}
           </SheetText>
           {subtitle !== '' && (
@@ -55,6 +60,6 @@ export default function SheetHeader({ course, isCrewCopy, scale }: Props): React
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
-  courseClass: { maxWidth: '35%', backgroundColor: COLORS.primary },
+  courseClass: { maxWidth: '32%', backgroundColor: COLORS.primary },
   divider: { backgroundColor: COLORS.textStrong },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, Text } from 'react-native';
 import { COLORS, FONTS } from '@/constants/theme';
 
 const LINE_HEIGHT_RATIO = 1.36;
-const FONT_SIZES = { title: 27, value: 16, body: 14, caption: 11 };
+const FONT_SIZES = { title: 27, longTitle: 20, value: 16, body: 14, caption: 11 };
 
 type Props = { variant: keyof typeof FONT_SIZES; scale: number; children: string };
 
@@ -24,6 +24,7 @@ export default function SheetText({ variant, scale, children }: Props): ReactEle
 const styles = StyleSheet.create({
   text: { flexShrink: 1, color: COLORS.textStrong },
   title: { fontFamily: FONTS.bold },
+  longTitle: { fontFamily: FONTS.bold },
   value: { fontFamily: FONTS.bold },
   body: { fontFamily: FONTS.regular },
   caption: { fontFamily: FONTS.regular, color: COLORS.text },

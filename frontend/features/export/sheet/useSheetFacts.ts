@@ -13,7 +13,7 @@ type SheetFact = { label: string; value: string };
 /** Returns the labelled values above the map, without those that `course` lacks. */
 export function useSheetFacts(
   course: Course,
-  { sheetType, setNo, showCourseTimes }: ExportOptions,
+  { sheetType, setNo, showCourseTimes, showLabels }: ExportOptions,
   units: Units,
 ): SheetFact[] {
   const { t } = useTranslation();
@@ -28,13 +28,14 @@ export function useSheetFacts(
     if (seconds !== null) addFact(label, t('export.sheet.seconds', { seconds }));
   }
 
-  if (course.judge) addFact(t('export.sheet.judge'), course.judge);
+  if (course.judge) addFact(t('courses.fields.judge'), course.judge);
   if (course.height !== null) addFact(t('export.sheet.height'), formatHeight(course.height, units));
   addFact(t('export.sheet.ringSize'), formatRingSize(course, units));
   if (sheetType === 'crew') return facts;
 
+  if (showLabels) addFact(t('courses.fields.labels'), course.labels.join(', '));
   const entryCount = getEntries(course, setNo).length;
-  if (course.numberSets.length > 1) addFact(t('export.sheet.numberSet'), String(setNo));
+  if (course.numberSets.length > 1) addFact(t('export.options.numberSet'), String(setNo));
   if (entryCount > 0) addFact(t('export.sheet.obstacleCount'), String(entryCount));
   if (!hasPath(course, setNo, 'dog')) return facts;
 
