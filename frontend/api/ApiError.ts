@@ -1,7 +1,7 @@
 import type { Schemas } from './types';
 
-/** The server's codes, and three for a request that got no response in the server's format. */
-export type ApiErrorCode = Schemas['ErrorCode'] | 'unreachable' | 'timeout' | 'unexpected_response';
+/** The server's codes, and two for a request that got no response in the server's format. */
+export type ApiErrorCode = Schemas['ErrorCode'] | 'unreachable' | 'unexpected_response';
 
 export type ErrorBody = Partial<Schemas['ErrorResponse'] & Schemas['ConflictResponse']>;
 

@@ -1,4 +1,4 @@
-import { AxiosError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 
 import type { ServerConnection } from '@/platform/services';
 
@@ -12,9 +12,9 @@ export type ApiClient = {
 };
 
 function convertToApiError(error: unknown): ApiError {
-  if (!isAxiosError<ErrorBody | string | null>(error)) return new ApiError('unreachable');
-  if (error.code === AxiosError.ETIMEDOUT) return new ApiError('timeout');
-  if (!error.response?.status) return new ApiError('unreachable');
+  if (!isAxiosError<ErrorBody | string | null>(error) || !error.response?.status) {
+    return new ApiError('unreachable');
+  }
 
   const { status, data } = error.response;
   // A reverse proxy answers with its own HTML page, which has no error code.
@@ -29,7 +29,6 @@ export function createApiClient(server: ServerConnection): ApiClient {
     baseURL: server.baseUrl,
     adapter: server.httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
   });
 
   async function request<Body>(config: AxiosRequestConfig): Promise<Body> {

@@ -5,7 +5,6 @@ import { StorageWriteError } from '@/features/courses/store/StorageWriteError';
 
 const MESSAGE_KEYS = {
   unreachable: 'errors.unreachable',
-  timeout: 'errors.unreachable',
   unexpected_response: 'errors.serverProblem',
   service_unavailable: 'errors.serverProblem',
   not_found: 'errors.serverProblem',

@@ -157,7 +157,10 @@ describe('pull', () => {
   });
 
   test('the stored cursor does not pass a course whose write failed', async () => {
-    jest.spyOn(fixture.services.storage, 'setItems').mockRejectedValueOnce(new Error('full'));
+    const { storage } = fixture.services;
+    const { setItems } = storage;
+    storage.setItems = (entries) =>
+      entries[0][0].includes('/course/') ? Promise.reject(new Error('full')) : setItems(entries);
     await fixture.editRemotely({ title: 'Theirs' });
 
     await fixture.restartApp();

@@ -112,7 +112,8 @@ export class SyncEngine {
       if (!page.hasMore) this.pageSize = MAX_PAGE_SIZE;
       return page;
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'timeout') {
+      // Android reports a timeout as a network error, so any missing response counts.
+      if (error instanceof ApiError && error.status === null) {
         this.pageSize = Math.ceil(this.pageSize / 4);
       }
       throw error;
