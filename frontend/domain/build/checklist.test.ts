@@ -24,6 +24,15 @@ test('heavy obstacles come first and unnumbered ones follow the others of their 
   ]);
 });
 
+test('ground markings come last', () => {
+  const course = { ...createNumberedCourse([{ kind: 'start' }, { kind: 'hoop' }]), numberSets: [] };
+
+  expect(listChecklistItems(course, 1).map(({ obstacle }) => obstacle.kind)).toEqual([
+    'hoop',
+    'start',
+  ]);
+});
+
 test('an obstacle that is numbered twice is one item', () => {
   const course = createNumberedCourse([{ x: 5 }, { x: 15 }]);
   const [first, second] = getEntries(course, 1);

@@ -1,6 +1,6 @@
 import type { Obstacle } from '@/domain/course/types';
 import { getObstacleLength } from '@/domain/obstacles/centerLine';
-import { OBSTACLE_KINDS, OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
+import { isNumberable, OBSTACLE_KINDS, OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 import { roundDistance } from '@/domain/units/conversion';
 
 export function isHeavyObstacle({ kind }: Obstacle): boolean {
@@ -29,10 +29,11 @@ export function compareByWeight(first: Obstacle, second: Obstacle): number {
   return Number(isHeavyObstacle(second)) - Number(isHeavyObstacle(first));
 }
 
-/** Sorts heavy obstacles first, and interchangeable ones next to each other. */
+/** Sorts heavy obstacles first, ground markings last, and interchangeable ones together. */
 export function compareByEquipment(first: Obstacle, second: Obstacle): number {
   return (
     compareByWeight(first, second) ||
+    Number(isNumberable(second.kind)) - Number(isNumberable(first.kind)) ||
     OBSTACLE_KINDS.indexOf(first.kind) - OBSTACLE_KINDS.indexOf(second.kind) ||
     getNominalLength(second) - getNominalLength(first)
   );

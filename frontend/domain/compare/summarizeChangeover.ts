@@ -2,7 +2,7 @@ import { isHeavyObstacle } from '@/domain/build/equipment';
 
 import type { ChangeoverPlan } from './planChangeover';
 
-export type ChangeoverSummary = {
+type ChangeoverSummary = {
   /** Obstacles that stay in the ring and are carried, turned or bent. */
   movedCount: number;
   heavyMovedCount: number;

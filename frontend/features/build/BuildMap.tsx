@@ -43,6 +43,7 @@ export default function BuildMap({
       highlightedObstacleIds={selection ? [selection.obstacleId] : []}
       highlightedNumber={selection?.number}
       fadedObstacleIds={fadedObstacleIds}
+      revealedPoint={course.obstacles.find(({ id }) => id === selection?.obstacleId)}
       onPressObstacle={selectObstacle}
       renderOverlay={(projection) =>
         selectedLeg && (

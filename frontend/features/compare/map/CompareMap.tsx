@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import ObstacleLayer from '@/components/course-map/layers/ObstacleLayer';
 import type { Projection } from '@/domain/camera/projection';
+import { getLatestObstacle } from '@/domain/compare/obstaclePairing';
 import { areRingSizesEqual, getEnclosingRingSize } from '@/domain/compare/ringSizes';
 import type { WorkArea } from '@/domain/compare/splitStepsByArea';
 import type { Course, Point } from '@/domain/course/types';
@@ -102,6 +103,7 @@ export default function CompareMap({
       fitSize={getEnclosingRingSize(sourceCourse, targetCourse)}
       setNo={null}
       fadedObstacleIds={fadedTargets.map(({ id }) => id)}
+      revealedPoint={selectedMarker && getLatestObstacle(selectedMarker.pairing)}
       onPressPoint={selectMarkerNear}
       renderOverlay={renderOverlay}
     />
