@@ -15,8 +15,6 @@ const DESIGNS: Record<CourseType, ExampleDesign> = {
   hooper: HOOPER_DESIGN,
 };
 
-export const EXAMPLE_COURSE_TYPES = Object.keys(DESIGNS) as CourseType[];
-
 /** Creates a numbered course that passes the checks of its rule set. */
 export function createExampleCourse(
   type: CourseType,

@@ -3,7 +3,7 @@ import type { Point } from '@/domain/course/types';
 import { getDistanceToSegment, projectOntoSegment } from './segment';
 import { createPose, getDistance, getHeading, interpolatePoints, type Pose } from './vector';
 
-export type PolylineProjection = {
+type PolylineProjection = {
   point: Point;
   /** From the projected point to `point`. */
   distance: number;

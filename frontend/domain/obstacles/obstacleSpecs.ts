@@ -3,7 +3,7 @@ import type { ObstacleKind } from '@/domain/course/types';
 /** How a dog takes an obstacle. `none` is a ground marking, which takes no number. */
 export type Traversal = 'eitherWay' | 'oneWay' | 'around' | 'anySide' | 'none';
 
-export type ObstacleSpec = {
+type ObstacleSpec = {
   /** Metres, perpendicular to the direction of travel. */
   across: number;
   /** Metres, in the direction of travel. For tunnels and weaves, the default `length`. */

@@ -15,6 +15,9 @@ import type { Passage, PassageShape } from './types';
 /** The most that one neighbour's direction contributes to the lean, before averaging, in degrees. */
 const MAX_LEAN_CONTRIBUTION = 50;
 
+/** Degrees. A loop back into the same obstacle begins with a turn to the opposite side. */
+const TURNAROUND_COUNTER_TURN = 1;
+
 /** Returns the signed turn from `heading` at `exit` towards the next obstacle, or null at the end. */
 function getExitTurn(
   { entry, target }: PassageContext,
@@ -30,9 +33,15 @@ function getExitTurn(
  * Half of `exitTurn` commits the dog to the chosen wing. A turn of up to 90° already goes to the
  * chosen side, where a requirement could only add a loop.
  */
-function getRequiredExitTurn({ entry }: PassageContext, exitTurn: number | null): number {
-  if (entry.turnDirection === 'auto' || exitTurn === null) return 0;
-  return Math.abs(exitTurn) > 90 ? exitTurn / 2 : 0;
+function getRequiredExitTurn(
+  { entry, repetition }: PassageContext,
+  exitTurn: number | null,
+): number {
+  const turnSign = TURN_SIGNS[entry.turnDirection];
+  if (turnSign === null) return 0;
+  if (repetition === 'sameDirection') return turnSign * 90;
+  if (repetition === 'oppositeDirection') return -turnSign * TURNAROUND_COUNTER_TURN;
+  return exitTurn !== null && Math.abs(exitTurn) > 90 ? exitTurn / 2 : 0;
 }
 
 /** Crosses the centre of a jump or hoop, leaning towards its neighbours. */
@@ -44,7 +53,8 @@ function createCrossingShape(context: PassageContext): PassageShape {
   const [approachLean, exitLean] = [approachAngle ?? exitTurn, exitTurn ?? approachAngle].map(
     (angle) => clamp(angle ?? 0, -MAX_LEAN_CONTRIBUTION, MAX_LEAN_CONTRIBUTION),
   );
-  const { maxLean } = getPassageSpec(obstacle.kind);
+  // A loop back to the same jump clears either wing only from a square crossing.
+  const maxLean = context.repetition ? 0 : getPassageSpec(obstacle.kind).maxLean;
   const pose = createPose(obstacle, axis + clamp((approachLean + exitLean) / 2, -maxLean, maxLean));
   return {
     entry: pose,

@@ -112,6 +112,31 @@ describe('one obstacle twice in a row', () => {
     expect(Math.abs(sumTurns(buildDogPath(course, 1).points))).toBeCloseTo(360);
   });
 
+  test.each([
+    ['left', 'entry', 1],
+    ['right', 'entry', -1],
+    ['left', 'exit', 1],
+    ['right', 'exit', -1],
+  ] as const)(
+    'turnDirection %s chooses the side of the loop to position %s',
+    (turnDirection, position, expectedSign) => {
+      const course = replaceSequence(
+        createNumberedCourse([{ x: 4 }, { x: 10 }, { x: 14, y: 15 }]),
+        [
+          { obstacleIndex: 0 },
+          { obstacleIndex: 1, turnDirection },
+          { obstacleIndex: 1, position },
+          { obstacleIndex: 2 },
+        ],
+      );
+
+      const loop = buildDogPath(course, 1).legs[1];
+
+      expect(Math.sign(sumTurns(loop.points))).toBe(expectedSign);
+      expect(loop.length).toBeLessThan(9);
+    },
+  );
+
   test('a jump taken back gives a turn on the landing side', () => {
     const course = replaceSequence(createNumberedCourse([{ x: 10 }]), [
       { obstacleIndex: 0 },

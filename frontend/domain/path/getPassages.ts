@@ -4,7 +4,7 @@ import type { NumberEntry, Obstacle } from '@/domain/course/types';
 
 import { COURSE_CACHE_CAPACITY, ENTRY_CACHE_CAPACITY } from './cacheCapacities';
 import { createPassage } from './createPassage';
-import { createPassageContext, type NumberedObstacle } from './passageContext';
+import { createPassageContext, type NumberedObstacle, type Repetition } from './passageContext';
 import type { CourseLayout, Passage } from './types';
 
 const getNumberedObstacle = memoizeByFirstArgument(
@@ -40,12 +40,13 @@ const getPassage = memoizeByFirstArgument(
     current: NumberedObstacle,
     previous: NumberedObstacle | undefined,
     next: NumberedObstacle | undefined,
+    repetition: Repetition | null,
     width: number,
     length: number,
   ): Passage =>
     internPassage(
       current,
-      createPassage(createPassageContext(current, previous, next, { width, length })),
+      createPassage(createPassageContext(current, previous, next, repetition, { width, length })),
     ),
 );
 
@@ -58,6 +59,14 @@ function findNeighbor(
   let neighborIndex = index + step;
   while (sequence[neighborIndex]?.obstacle === sequence[index].obstacle) neighborIndex += step;
   return sequence[neighborIndex];
+}
+
+function findRepetition(sequence: NumberedObstacle[], index: number): Repetition | null {
+  const { entry, obstacle } = sequence[index];
+  const next = sequence[index + 1];
+  if (next?.obstacle !== obstacle)
+    return sequence[index - 1]?.obstacle === obstacle ? 'last' : null;
+  return next.entry.position === entry.position ? 'sameDirection' : 'oppositeDirection';
 }
 
 const getPassagesOfEntries = memoizeByFirstArgument(
@@ -75,6 +84,7 @@ const getPassagesOfEntries = memoizeByFirstArgument(
         current,
         findNeighbor(sequence, index, -1),
         findNeighbor(sequence, index, 1),
+        findRepetition(sequence, index),
         width,
         length,
       ),

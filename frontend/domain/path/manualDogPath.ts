@@ -15,7 +15,7 @@ import { getPassages } from './getPassages';
 import { getSplineSpans } from './splineSpans';
 import type { CourseLayout, Leg, Passage } from './types';
 
-export const MIN_CONTROL_POINT_COUNT = 2;
+const MIN_CONTROL_POINT_COUNT = 2;
 
 function isDogPathOfSet(path: CoursePath, setNo: number): boolean {
   return path.kind === 'dog' && path.setNo === setNo;

@@ -14,11 +14,18 @@ import { getPassageSpec } from './passageSpecs';
 
 export type NumberedObstacle = { entry: NumberEntry; obstacle: Obstacle };
 
+/**
+ * For an obstacle that is taken several times in a row: how the next number takes it again, or
+ * `last` for the final time.
+ */
+export type Repetition = 'sameDirection' | 'oppositeDirection' | 'last';
+
 /** A numbered obstacle with the points from which the dog comes and to which it goes. */
 export type PassageContext = NumberedObstacle & {
   origin: Point | null;
   target: Point | null;
   ring: RingSize;
+  repetition: Repetition | null;
 };
 
 /** Metres in front of a plank or tunnel mouth at which a dog from a neighbouring obstacle aims. */
@@ -52,10 +59,12 @@ export function createPassageContext(
   current: NumberedObstacle,
   previous: NumberedObstacle | undefined,
   next: NumberedObstacle | undefined,
+  repetition: Repetition | null,
   ring: RingSize,
 ): PassageContext {
   return {
     ...current,
+    repetition,
     ring,
     origin: previous ? getAimPoint(previous, 'previous', current.obstacle) : null,
     target: next ? getAimPoint(next, 'next', current.obstacle) : null,

@@ -39,7 +39,7 @@ const WIDENING_FRACTIONS = [
 ];
 
 /** Metres by which a detour passes outside a keep-out area. */
-const DETOUR_MARGIN = 0.3;
+const DETOUR_MARGIN = 0.55;
 
 /** Metres from an obstacle to the centre of the loop in which a dog turns back to it. */
 const TURNAROUND_DISTANCE = 1.8;
@@ -70,7 +70,7 @@ function getWidening(arc: RouteSegment): { extraRadius: number; lineLength: numb
   return { extraRadius, lineLength: extraRadius * Math.sin(convertToRadians(Math.min(sweep, 90))) };
 }
 
-/** The radii vary continuously with the poses, so the path does not jump during a drag. */
+/** The radii vary continuously with the poses, which keeps the path steady during a drag. */
 function listWidenedRoutes(
   ends: RouteEnds,
   startSign: TurnSign,

@@ -92,7 +92,7 @@ export function getViolationCost(
   return cost;
 }
 
-/** `gap` is negative: the sample is that far inside `keepOut`, and `distanceFromEnd` from the leg's nearer end. */
+/** The sample is `-gap` metres inside `keepOut` and `distanceFromEnd` from the leg's nearer end. */
 function getKeepOutCost(keepOut: KeepOut, gap: number, distanceFromEnd: number): number {
   const allowedDepth = Math.max(0, keepOut.radius - CLEARANCE_GROWTH * distanceFromEnd);
   return OBSTACLE_WEIGHT * Math.max(0, -gap - allowedDepth) * MIN_SAMPLE_STEP;

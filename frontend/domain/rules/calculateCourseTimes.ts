@@ -5,7 +5,7 @@ import { roundDistance } from '@/domain/units/conversion';
 import { RULE_SETS } from './ruleSets';
 
 /** Whole seconds. Null if the set has no path or, for the standard time, the course has no speed. */
-export type CourseTimes = { standardSeconds: number | null; maximumSeconds: number | null };
+type CourseTimes = { standardSeconds: number | null; maximumSeconds: number | null };
 
 const MAXIMUM_TIME_SPEEDS = { agility: 2.5, jumping: 3, hooper: null } as const;
 
