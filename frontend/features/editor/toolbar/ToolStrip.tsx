@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import ToolButton from '@/components/ToolButton';
+import { COLORS } from '@/constants/theme';
 
 import { useEditorLayout } from '../useEditorLayout';
 import type { Tool } from './tool';
@@ -9,22 +10,35 @@ import ToolScrollView from './ToolScrollView';
 
 type Props = { tools: Tool[] };
 
+/** In a row, a trailing destructive tool stays in view when long labels make the others scroll. */
 export default function ToolStrip({ tools }: Props): ReactElement {
   const { hasBottomToolbar } = useEditorLayout();
+  const buttons = tools.map(({ id, ...tool }) => (
+    <ToolButton
+      key={id}
+      {...tool}
+      style={hasBottomToolbar ? styles.rowButton : styles.gridButton}
+    />
+  ));
+  if (!hasBottomToolbar || tools.at(-1)?.color !== 'danger')
+    return <ToolScrollView>{buttons}</ToolScrollView>;
+
   return (
-    <ToolScrollView>
-      {tools.map(({ id, ...tool }) => (
-        <ToolButton
-          key={id}
-          {...tool}
-          style={hasBottomToolbar ? styles.rowButton : styles.gridButton}
-        />
-      ))}
-    </ToolScrollView>
+    <View style={styles.row}>
+      <ToolScrollView>{buttons.slice(0, -1)}</ToolScrollView>
+      <View style={styles.fixedArea}>{buttons.at(-1)}</View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  fixedArea: {
+    marginVertical: 8,
+    paddingHorizontal: 2,
+    borderLeftColor: COLORS.borderStrong,
+    borderLeftWidth: 1,
+  },
   rowButton: { flexGrow: 1, margin: 1 },
   gridButton: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', minHeight: 62, margin: 1 },
 });
