@@ -4,7 +4,6 @@ import { useStore, type StoreApi } from 'zustand';
 
 import { useAppFonts } from '@/components/useAppFonts';
 import { createI18n } from '@/locales/createI18n';
-import { resolveLanguage } from '@/locales/languages';
 import type { Services } from '@/platform/services';
 import type { TabState } from '@/platform/tabState';
 
@@ -19,7 +18,7 @@ export default function TabGate({ tabStore, App }: Props): ReactElement | null {
   if (tab.status === 'starting' || !areFontsReady) return null;
   if (tab.status === 'active') return <App services={tab.services} />;
   return (
-    <I18nextProvider i18n={createI18n(resolveLanguage(tab.locales))}>
+    <I18nextProvider i18n={createI18n(tab.language)}>
       <InactiveTabPage isActivating={tab.isActivating} onActivate={tab.activateTab} />
     </I18nextProvider>
   );

@@ -18,6 +18,7 @@ type TabLock = { takeOver: () => void };
 export function createTabLock({ onAcquire, onRelease }: TabLockListeners): TabLock {
   const channel = new BroadcastChannel(LOCK_NAME);
   let cancelRequest = (): void => undefined;
+  let isReleasing = false;
   let handoverTimer: ReturnType<typeof setTimeout> | undefined;
 
   function requestLock(mode: 'queue' | 'steal'): void {
@@ -28,7 +29,7 @@ export function createTabLock({ onAcquire, onRelease }: TabLockListeners): TabLo
     cancelRequest = () => controller.abort();
 
     function holdLock(): Promise<unknown> {
-      if (!signal.aborted) {
+      if (!signal.aborted && !isReleasing) {
         clearTimeout(handoverTimer);
         onAcquire();
       }
@@ -43,7 +44,10 @@ export function createTabLock({ onAcquire, onRelease }: TabLockListeners): TabLo
 
   async function releaseLock(): Promise<void> {
     clearTimeout(handoverTimer);
+    if (isReleasing) return;
+    isReleasing = true;
     await onRelease();
+    isReleasing = false;
     requestLock('queue');
   }
 

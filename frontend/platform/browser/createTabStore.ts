@@ -1,12 +1,14 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { resolveLanguage } from '@/locales/languages';
+
 import type { TabState } from '../tabState';
 import { claimStorage, type ClaimedStorage } from './claimStorage';
 import { createBrowserServices } from './createBrowserServices';
 import { createTabLock } from './createTabLock';
 import { getPageLocales } from './pageLanguage';
 
-/** After a reload, the previous page of the same tab may still hold the lock for a moment. */
+/** A lock that is free is granted well within this time. */
 const STARTUP_TIMEOUT_MS = 1000;
 
 /** Share links and reset links open in a new tab, and must show their page without a question. */
@@ -16,16 +18,21 @@ function isLinkedPageVisible(): boolean {
   return !document.hidden && LINKED_PAGE_PATTERN.test(window.location.pathname);
 }
 
+/** A reload frees the lock, so a waiting tab would otherwise take the app from the user's tab. */
+function wasPageReloaded(): boolean {
+  const [navigation] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
+  return navigation?.type === 'reload' && !document.hidden;
+}
+
 /** Tracks whether this tab is the one that owns storage and runs the app. */
 export function createTabStore(): StoreApi<TabState> {
   const store = createStore<TabState>(() => ({ status: 'starting' }));
   let storage: ClaimedStorage | undefined;
 
   function showInactivePage(isActivating: boolean): void {
-    store.setState(
-      { status: 'inactive', locales: getPageLocales(), isActivating, activateTab },
-      true,
-    );
+    const language = resolveLanguage(getPageLocales());
+    document.documentElement.lang = language;
+    store.setState({ status: 'inactive', language, isActivating, activateTab }, true);
   }
 
   function activateTab(): void {
@@ -44,12 +51,13 @@ export function createTabStore(): StoreApi<TabState> {
     },
   });
 
-  if (isLinkedPageVisible()) lock.takeOver();
+  const isTakingOver = isLinkedPageVisible() || wasPageReloaded();
+  if (isTakingOver) lock.takeOver();
   document.addEventListener('visibilitychange', () => {
     if (isLinkedPageVisible() && store.getState().status !== 'active') activateTab();
   });
   setTimeout(() => {
-    if (store.getState().status === 'starting') showInactivePage(isLinkedPageVisible());
+    if (store.getState().status === 'starting') showInactivePage(isTakingOver);
   }, STARTUP_TIMEOUT_MS);
 
   return store;

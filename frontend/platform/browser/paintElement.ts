@@ -1,4 +1,5 @@
-import { convertSvgToImage } from './convertSvgToImage';
+import { getCanvasFont } from './getCanvasFont';
+import { paintSvg } from './paintSvg';
 
 type TextLine = { text: string; left: number; top: number };
 
@@ -28,7 +29,7 @@ function paintText(
   node: Text,
   style: CSSStyleDeclaration,
 ): void {
-  context.font = `${style.fontWeight} ${style.fontSize} ${style.fontFamily}`;
+  context.font = getCanvasFont(style);
   context.fillStyle = style.color;
   for (const { text, left, top } of getTextLines(node)) {
     context.fillText(text, left, top + context.measureText(text).fontBoundingBoxAscent);
@@ -43,12 +44,9 @@ export async function paintElement(
   context: CanvasRenderingContext2D,
   element: Element,
 ): Promise<void> {
-  const { left, top, width, height } = element.getBoundingClientRect();
-  if (element instanceof SVGSVGElement) {
-    context.drawImage(await convertSvgToImage(element), left, top, width, height);
-    return;
-  }
+  if (element instanceof SVGSVGElement) return paintSvg(context, element);
 
+  const { left, top, width, height } = element.getBoundingClientRect();
   const style = getComputedStyle(element);
   context.fillStyle = style.backgroundColor;
   context.beginPath();

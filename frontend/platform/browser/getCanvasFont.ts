@@ -1,0 +1,3 @@
+export function getCanvasFont({ fontWeight, fontSize, fontFamily }: CSSStyleDeclaration): string {
+  return `${fontWeight} ${fontSize} ${fontFamily}`;
+}
