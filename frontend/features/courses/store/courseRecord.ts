@@ -4,7 +4,7 @@ import type { Course } from '@/domain/course/types';
 
 export const SYNC_STATES = ['synced', 'pending', 'conflict'] as const;
 
-export type SyncState = (typeof SYNC_STATES)[number];
+type SyncState = (typeof SYNC_STATES)[number];
 
 /** A course on this device with its sync state. Records are immutable. */
 export type CourseRecord = {
