@@ -43,6 +43,7 @@ export default function ImportPreview({ courseImport, onBack, onImported }: Prop
 
   return (
     <MapPanelScreen
+      maxMapHeightRatio={0.4}
       header={<ScreenHeader title={t('import.preview.title')} onBack={onBack} />}
       ringSize={courseImport.courses[0]}
       map={<ZoomableCourseMap key={selectedCourse.id} course={selectedCourse} />}

@@ -16,6 +16,7 @@ import { useServices } from '@/context/ServicesContext';
 import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
 import type { CourseImport } from '@/domain/import/types';
 
+import CourseFileIllustration from './CourseFileIllustration';
 import ImportSourceCard from './ImportSourceCard';
 import type { ImportInput } from './readCourseImport';
 import { useImportMessages } from './useImportMessages';
@@ -75,6 +76,7 @@ export default function ImportSourceForm({ text, reading, onChangeText }: Props)
           description={t('import.file.description')}
           style={hasColumns && styles.column}
         >
+          {hasColumns && <CourseFileIllustration />}
           {reading.isError && !isTextInput && (
             <Notice tone="danger" message={describeError(reading.error)} />
           )}
@@ -136,7 +138,7 @@ const styles = StyleSheet.create({
   tabletIntroduction: { alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.lg },
   introductionText: { flexShrink: 1, maxWidth: 520 },
   cards: { width: '100%', maxWidth: 880, alignSelf: 'center', gap: SPACING.md },
-  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  columns: { flexDirection: 'row' },
   column: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, maxWidth: '100%' },

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import { useToast } from '@/components/useToast';
-import { SPACING } from '@/constants/theme';
+import { COLORS, RADII, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 
 type Props = { url: string };
@@ -31,9 +31,11 @@ export default function ShareLinkActions({ url }: Props): ReactElement {
 
   return (
     <>
-      <AppText selectable variant="small" isCentered>
-        {url}
-      </AppText>
+      <View style={styles.urlFrame}>
+        <AppText selectable variant="caption" numberOfLines={1} ellipsizeMode="middle">
+          {url}
+        </AppText>
+      </View>
       <View style={styles.buttons}>
         <Button
           icon="copy-outline"
@@ -54,6 +56,12 @@ export default function ShareLinkActions({ url }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  urlFrame: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    backgroundColor: COLORS.selectedRow,
+    borderRadius: RADII.segment,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

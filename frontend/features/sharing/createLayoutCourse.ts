@@ -1,8 +1,7 @@
 import type { Schemas } from '@/api/types';
 import { createCourse } from '@/domain/course/createCourse';
-import type { Course, CourseType, Obstacle, ObstacleKind } from '@/domain/course/types';
-
-const CONTACT_KINDS: ObstacleKind[] = ['aFrame', 'dogWalk', 'seesaw'];
+import type { Course, CourseType, Obstacle } from '@/domain/course/types';
+import { CONTACT_KINDS } from '@/domain/rules/ruleSets';
 
 function inferCourseType(obstacles: Obstacle[]): CourseType {
   if (obstacles.some(({ kind }) => kind === 'hoop')) return 'hooper';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/useToast';
 import { formatCalendarDate } from '@/domain/units/calendarDate';
 import { useCourseStore } from '@/features/courses/store/hooks';
+import { useSyncStatus } from '@/features/sync/hooks';
 
 import { useCourseFileExport } from './useCourseFileExport';
 
@@ -12,10 +13,13 @@ type LibraryExport = { exportLibrary: () => void; isExporting: boolean };
 export function useLibraryExport(): LibraryExport {
   const { t } = useTranslation();
   const store = useCourseStore();
+  const { progress } = useSyncStatus();
   const showToast = useToast();
   const { exportCourseFile, isExporting } = useCourseFileExport();
 
   function exportLibrary(): void {
+    if (progress?.direction === 'download') return showToast(t('sharing.library.stillDownloading'));
+
     const courses = store
       .getRecords()
       .map(({ course }) => course)

@@ -3,9 +3,11 @@ import * as v from 'valibot';
 import { COURSE_TYPES } from '@/domain/course/courseTypes';
 import { COURSE_SCHEMA_VERSION, DEFAULT_COURSE_RULES } from '@/domain/course/createCourse';
 import { COURSE_LIMITS } from '@/domain/course/limits';
-import type { Course, RuleSetId } from '@/domain/course/types';
+import type { Course } from '@/domain/course/types';
 import { isCalendarDate } from '@/domain/import/isCalendarDate';
 import { OBSTACLE_KINDS } from '@/domain/obstacles/obstacleSpecs';
+import { RULE_SET_IDS } from '@/domain/rules/ruleSets';
+import { RULE_VALUE_RANGES } from '@/domain/rules/ruleValueRanges';
 
 import { normalizeTimestamp } from './normalizeTimestamp';
 
@@ -13,21 +15,19 @@ const MIN_RING_SIDE_METRES = 9.144;
 /** With the `u` flag, the range matches only unpaired surrogates. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
-const RULE_SET_IDS: RuleSetId[] = [
-  'none',
-  'fciAgility',
-  'fciJumping',
-  'fciHoopersH1',
-  'fciHoopersH2',
-  'fciHoopersH3',
-];
-
 function createNumberSchema(min: number, max: number): v.GenericSchema<number> {
   return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }
 
 function createPositiveIntegerSchema(max: number): v.GenericSchema<number> {
   return v.pipe(createNumberSchema(1, max), v.integer());
+}
+
+function createRuleValueSchema(
+  name: keyof typeof RULE_VALUE_RANGES,
+): v.GenericSchema<number | null> {
+  const { min, max } = RULE_VALUE_RANGES[name];
+  return v.nullable(createNumberSchema(min, max));
 }
 
 function createTextSchema(minLength: number, maxLength: number): v.GenericSchema<string> {
@@ -79,12 +79,12 @@ const PATH_SCHEMA = v.strictObject({
 
 const RULES_SCHEMA = v.strictObject({
   ruleSet: v.picklist(RULE_SET_IDS),
-  minGap: v.nullable(createNumberSchema(0, 100)),
-  maxGap: v.nullable(createNumberSchema(0, 100)),
-  minLength: v.nullable(createNumberSchema(0, 1000)),
-  maxLength: v.nullable(createNumberSchema(0, 1000)),
+  minGap: createRuleValueSchema('gap'),
+  maxGap: createRuleValueSchema('gap'),
+  minLength: createRuleValueSchema('length'),
+  maxLength: createRuleValueSchema('length'),
   dogSize: v.picklist(['small', 'large']),
-  speed: v.nullable(createNumberSchema(0.5, 10)),
+  speed: createRuleValueSchema('speed'),
 });
 
 /**

@@ -1,14 +1,13 @@
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Obstacle, ObstacleKind, RingSize } from '@/domain/course/types';
-import { normalizeAngle } from '@/domain/geometry/angle';
-import { clamp } from '@/domain/geometry/clamp';
+import { roundRotation } from '@/domain/editing/rounding';
+import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
 import { getDistance } from '@/domain/geometry/vector';
 import { createExcerpt } from '@/domain/import/createExcerpt';
 import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
 import { parseWithSchema } from '@/domain/import/parseWithSchema';
 import type { CourseWarning } from '@/domain/import/types';
 import { createObstacle } from '@/domain/obstacles/createObstacle';
-import { roundToMillimetre } from '@/domain/units/conversion';
 
 import type { RingFrame } from './createRingFrame';
 import { fitTunnel, isCloseFit } from './fitTunnel';
@@ -56,18 +55,12 @@ function convertObstacle(source: SourceObstacle, frame: RingFrame, id: string): 
   return { obstacle, isShapeChanged: !isCloseFit(obstacle, points) };
 }
 
-function clampCenterToRing(obstacle: Obstacle, { width, length }: RingSize): Obstacle {
+function normalizeObstacle(obstacle: Obstacle, ringSize: RingSize): Obstacle {
   return {
     ...obstacle,
-    x: roundToMillimetre(clamp(obstacle.x, 0, width)),
-    y: roundToMillimetre(clamp(obstacle.y, 0, length)),
+    ...clampPointToRing(obstacle, ringSize),
     rotation: roundRotation(obstacle.rotation),
   };
-}
-
-/** Returns the equivalent angle in [0, 360), rounded to 0.01°. */
-export function roundRotation(degrees: number): number {
-  return (Math.round(normalizeAngle(degrees) * 100) / 100) % 360;
 }
 
 export function convertObstacles(
@@ -93,7 +86,7 @@ export function convertObstacles(
         throw new ImportRefusedError({ code: 'invalidField', field: createExcerpt(inputPath) });
       }
       const converted = convertObstacle({ ...model, input, inputPath }, frame, createId());
-      const obstacle = clampCenterToRing(converted.obstacle, frame.ringSize);
+      const obstacle = normalizeObstacle(converted.obstacle, frame.ringSize);
       obstaclesBySourceId.set(sourceId, obstacle);
 
       const subject = { kind: obstacle.kind, position: { x: obstacle.x, y: obstacle.y } };

@@ -1,8 +1,7 @@
 import type { Course, EntryPosition, NumberEntry } from '@/domain/course/types';
+import { roundRotation } from '@/domain/editing/rounding';
 import type { CourseWarning, ParsedCourse } from '@/domain/import/types';
 import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
-
-import { roundRotation } from './convertObstacles';
 
 /**
  * Rotates a one-way obstacle by 180° if its first number takes it in reverse, so that all its

@@ -9,10 +9,12 @@ import Notice from '@/components/Notice';
 import { SPACING } from '@/constants/theme';
 import { listSetNumbers } from '@/domain/numbering/numberSets';
 import MapPanelScreen from '@/features/build/MapPanelScreen';
+import MeasuringProvider from '@/features/build/measuring/MeasuringProvider';
 import CourseFacts from '@/features/sharing/CourseFacts';
 
+import EquipmentSummary from './EquipmentSummary';
 import NumberSetTabs from './NumberSetTabs';
-import PathLegend from './PathLegend';
+import PathSwitches from './PathSwitches';
 import SaveCopyButton from './SaveCopyButton';
 import SharedCourseHeader from './SharedCourseHeader';
 import type { SharedCourse } from './useSharedCourse';
@@ -27,14 +29,16 @@ export default function SharedCourseOverview({
   const { t } = useTranslation();
   const { kind, course } = share;
   const [selectedSetNo, setSelectedSetNo] = useState(course.activeSet);
+  const [visiblePaths, setVisiblePaths] = useState({ dog: true, handler: true, judge: true });
   const setNumbers = listSetNumbers(course);
   const setNo = setNumbers.includes(selectedSetNo) ? selectedSetNo : course.activeSet;
 
   return (
     <MapPanelScreen
+      maxMapHeightRatio={0.48}
       ringSize={course}
       header={<SharedCourseHeader share={share} />}
-      map={<ZoomableCourseMap course={course} setNo={setNo} />}
+      map={<ZoomableCourseMap course={course} setNo={setNo} visiblePaths={visiblePaths} />}
       tabs={
         setNumbers.length > 1 && (
           <NumberSetTabs setNumbers={setNumbers} value={setNo} onChange={setSelectedSetNo} />
@@ -45,10 +49,18 @@ export default function SharedCourseOverview({
         {kind === 'crew' && (
           <Notice icon="eye-off-outline" message={t('sharing.page.layoutOnly')} />
         )}
-        <PathLegend course={course} setNo={setNo} />
         <Card>
           <CourseFacts course={course} setNo={setNo} />
         </Card>
+        <PathSwitches
+          course={course}
+          setNo={setNo}
+          value={visiblePaths}
+          onChange={setVisiblePaths}
+        />
+        <MeasuringProvider course={course}>
+          <EquipmentSummary obstacles={course.obstacles} />
+        </MeasuringProvider>
       </ScrollView>
       <View style={styles.footer}>
         <Button

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Card from '@/components/Card';
+import PathLegendSample from '@/components/course-map/PathLegendSample';
+import SwitchRow from '@/components/SwitchRow';
+import { SPACING } from '@/constants/theme';
+import type { Course, PathKind } from '@/domain/course/types';
+import { hasPath, PATH_KINDS } from '@/features/export/exportOptions';
+
+type Props = {
+  course: Course;
+  setNo: number;
+  value: Record<PathKind, boolean>;
+  onChange: (value: Record<PathKind, boolean>) => void;
+};
+
+/** The map's legend, with a switch for each kind of path that the set has. */
+export default function PathSwitches({
+  course,
+  setNo,
+  value,
+  onChange,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const pathKinds = PATH_KINDS.filter((kind) => hasPath(course, setNo, kind));
+  if (pathKinds.length === 0) return null;
+
+  return (
+    <Card style={styles.card}>
+      {pathKinds.map((kind) => (
+        <SwitchRow
+          key={kind}
+          icon={<PathLegendSample kind={kind} />}
+          label={t(`common.pathKinds.${kind}`)}
+          value={value[kind]}
+          onChange={(isVisible) => onChange({ ...value, [kind]: isVisible })}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.xs },
+});
