@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, and without it i18next applies English rules to every language.
+import 'intl-pluralrules';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 

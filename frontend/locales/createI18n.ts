@@ -1,15 +1,19 @@
 import { createInstance, type i18n } from 'i18next';
 
-import en from './en';
 import { FALLBACK_LANGUAGE, type Language } from './languages';
-import de from './translations/de.json';
+import { TRANSLATIONS } from './translations';
 
 export function createI18n(language: Language): i18n {
+  // The plural rule of `pt` makes 0 singular. That of `pt-PT` reads correctly in Brazil too.
+  const locale = language === 'pt' ? 'pt-PT' : language;
   const instance = createInstance();
   void instance.init({
-    lng: language,
+    lng: locale,
     fallbackLng: FALLBACK_LANGUAGE,
-    resources: { en: { translation: en }, de: { translation: de } },
+    resources: {
+      [FALLBACK_LANGUAGE]: { translation: TRANSLATIONS[FALLBACK_LANGUAGE] },
+      [locale]: { translation: TRANSLATIONS[language] },
+    },
     initAsync: false,
     showSupportNotice: false,
     // React renders every string as text, so HTML escaping would show entities.

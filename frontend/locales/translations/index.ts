@@ -1,0 +1,13 @@
+import en from '../en';
+import type { Language } from '../languages';
+import da from './da.json';
+import de from './de.json';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
+import nl from './nl.json';
+import pt from './pt.json';
+
+export type Translation = { [name: string]: string | Translation };
+
+export const TRANSLATIONS: Record<Language, Translation> = { en, da, de, es, fr, it, nl, pt };
