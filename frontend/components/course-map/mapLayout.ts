@@ -17,9 +17,9 @@ export function getMapMargins(symbolScale: number): ScreenRect {
   };
 }
 
-/** Lets numbers and lines grow a little on a large or zoomed map. */
+/** Lets numbers and lines follow the map's size a little. It is 1 at 12 points per metre. */
 export function chooseSymbolScale(projection: Projection): number {
-  return clamp(projection.scale / 20, 1, 1.25);
+  return clamp(0.75 + projection.scale / 48, 0.9, 1.25);
 }
 
 export function fitMap(

@@ -19,3 +19,7 @@ test('a ruler in feet counts round feet', () => {
 test('a ruler counts both ways from a baseline', () => {
   expect(listValues({ length: 22, zero: 11 }, 3, 'm')).toEqual([10, 5, 0, 5, 10]);
 });
+
+test('a fractional end needs more room than a whole one', () => {
+  expect(listValues({ length: 40, zero: 0 }, 4.5, 'ft').at(-1)).toBe(120);
+});

@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useServices } from '@/context/ServicesContext';
 
-import { measurePointers, moveCamera, type PointerGroup } from './cameraMath';
+import { measurePointers, moveCamera, type Camera, type PointerGroup } from './cameraMath';
 import type { MapCamera } from './useMapCamera';
 
 /**
@@ -17,6 +17,14 @@ export function useCameraGesture(
 ): ComposedGesture {
   const { desktopInput } = useServices();
   const previousPointers = useSharedValue<PointerGroup | null>(null);
+  const pendingCamera = useSharedValue<Camera | null>(null);
+
+  /** A browser reports each finger separately, and would lay the map out again for each. */
+  const flushCamera = (): void => {
+    'worklet';
+    liveCamera.set(pendingCamera.get() ?? liveCamera.get());
+    pendingCamera.set(null);
+  };
 
   // Reads raw touches, because in a browser a Pinch gesture ignores the first 45 px of movement
   // and reports its focal point in page coordinates.
@@ -33,11 +41,14 @@ export function useCameraGesture(
       if (from?.count !== to.count) return;
       if (to.count === 1 && canSinglePointerPan?.get() === false) return;
       const zoomFactor = from.spread > 0 && to.spread > 0 ? to.spread / from.spread : 1;
-      liveCamera.set(moveCamera(liveCamera.get(), { from, to, zoomFactor }, viewSize));
+      const camera = pendingCamera.get();
+      if (!camera) requestAnimationFrame(flushCamera);
+      pendingCamera.set(moveCamera(camera ?? liveCamera.get(), { from, to, zoomFactor }, viewSize));
     })
     .onFinalize(() => {
       'worklet';
       previousPointers.set(null);
+      flushCamera();
       scheduleOnRN(settleCamera, liveCamera.get());
     });
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Rect } from 'react-native-svg';
+import { G, Rect } from 'react-native-svg';
 
 import { COLORS, MAP_COLORS } from '@/constants/theme';
 import type { ScreenPoint } from '@/domain/camera/projection';
@@ -34,11 +34,12 @@ export default function LabelBadge({
   const { width, height, fontSize } = measureLabel(type, text, symbolScale);
   const { textColor, stroke, fillOpacity } = LABEL_STYLES[type];
 
+  // With the position on the group, a moving label renders one element instead of its text.
   return (
-    <>
+    <G transform={[1, 0, 0, 1, screenX, screenY]}>
       <Rect
-        x={screenX - width / 2}
-        y={screenY - height / 2}
+        x={-width / 2}
+        y={-height / 2}
         width={width}
         height={height}
         rx={height / 2}
@@ -49,12 +50,12 @@ export default function LabelBadge({
       />
       <MapText
         testID={`map-${type}`}
-        screenX={screenX}
-        screenY={screenY}
+        screenX={0}
+        screenY={0}
         text={text}
         fontSize={fontSize}
         color={textColor}
       />
-    </>
+    </G>
   );
 }

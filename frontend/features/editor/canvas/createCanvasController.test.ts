@@ -68,3 +68,14 @@ test.each(['place', 'number', 'paths'] as const)(
     expect(driver.controller.startDrag()).toBe(false);
   },
 );
+
+test('lifting the finger commits a position that no frame has drawn yet', () => {
+  globalThis.requestAnimationFrame = jest.fn();
+  const driver = createCanvasDriver(course);
+  driver.holdDrag({ x: 10, y: 10 }, { x: 11, y: 10 });
+
+  driver.controller.scheduleDragUpdate({ screenX: 240, screenY: 300 });
+  driver.controller.finishDrag();
+
+  expect(driver.getState().course.obstacles[0]).toMatchObject({ x: 12, y: 15 });
+});

@@ -21,6 +21,8 @@ export type CanvasController = {
   /** Turns the press into a drag. Returns false if the drag edits nothing. */
   startDrag: () => boolean;
   updateDrag: (position: ScreenPoint) => void;
+  /** Runs `updateDrag` once per frame with the latest position, so that a slow device never lags. */
+  scheduleDragUpdate: (position: ScreenPoint) => void;
   finishDrag: () => void;
   /** Reverts a drag in progress and ignores the pointer until its next press. */
   cancelPointer: () => void;
@@ -37,6 +39,7 @@ export function createCanvasController(
   const feedbackStore: FeedbackStore = createStore(() => null);
   let press: Press | null = null;
   let drag: Drag | null = null;
+  let pendingPosition: ScreenPoint | null = null;
 
   function pressPointer(position: ScreenPoint, projection: Projection): void {
     press = { point: unprojectPoint(projection, position), projection };
@@ -67,13 +70,26 @@ export function createCanvasController(
     feedbackStore.setState({ ...drag.gesture.update(pointer), pointer }, true);
   }
 
+  function flushDragUpdate(): void {
+    if (pendingPosition) updateDrag(pendingPosition);
+    pendingPosition = null;
+  }
+
+  function scheduleDragUpdate(position: ScreenPoint): void {
+    if (!drag) return;
+    if (!pendingPosition) requestAnimationFrame(flushDragUpdate);
+    pendingPosition = position;
+  }
+
   function clearDrag(): void {
     drag = null;
+    pendingPosition = null;
     feedbackStore.setState(null, true);
   }
 
   function finishDrag(): void {
     if (!drag) return;
+    flushDragUpdate();
     store.getState().commitGesture();
     drag.gesture.finish?.();
     clearDrag();
@@ -94,6 +110,7 @@ export function createCanvasController(
     tapPointer,
     startDrag,
     updateDrag,
+    scheduleDragUpdate,
     finishDrag,
     cancelPointer,
   };

@@ -49,7 +49,7 @@ export function useCanvasGesture({
     })
     .onUpdate(({ x, y, numberOfPointers }) => {
       if (numberOfPointers > 1) controller.cancelPointer();
-      else controller.updateDrag({ screenX: x, screenY: y });
+      else controller.scheduleDragUpdate({ screenX: x, screenY: y });
     })
     .onEnd((_event, isCompleted) => {
       canSinglePointerPan.set(false);
