@@ -27,18 +27,21 @@ export function clampTranslation(bounds: Bounds, delta: Point, ring: RingSize): 
   });
 }
 
+export function translateObstacles(obstacles: Obstacle[], translation: Point): Obstacle[] {
+  if (translation.x === 0 && translation.y === 0) return obstacles;
+  return obstacles.map((obstacle) => ({
+    ...obstacle,
+    ...roundPoint(addVectors(obstacle, translation)),
+  }));
+}
+
 /** Translates `obstacles` rigidly by the vector nearest to `delta` that keeps every footprint inside. */
 export function translateWithinRing(
   obstacles: Obstacle[],
   delta: Point,
   ring: RingSize,
 ): Obstacle[] {
-  const translation = clampTranslation(getGroupBounds(obstacles), delta, ring);
-  if (translation.x === 0 && translation.y === 0) return obstacles;
-  return obstacles.map((obstacle) => ({
-    ...obstacle,
-    ...roundPoint(addVectors(obstacle, translation)),
-  }));
+  return translateObstacles(obstacles, clampTranslation(getGroupBounds(obstacles), delta, ring));
 }
 
 /** Shifts `obstacles` rigidly by the least distance that puts every footprint inside the ring. */

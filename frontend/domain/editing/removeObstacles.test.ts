@@ -1,5 +1,6 @@
 import { createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { copyNumberSet, reverseNumberSet } from '@/domain/numbering/numberSets';
+import { hasManualDogPath, moveControlPoint } from '@/domain/path/manualDogPath';
 
 import { removeObstacles } from './removeObstacles';
 
@@ -21,4 +22,18 @@ test('removing an obstacle renumbers every set', () => {
       ],
     },
   ]);
+});
+
+test.each([
+  { removedIds: ['b'], isKept: true },
+  { removedIds: ['a', 'b', 'c'], isKept: false },
+])('removing $removedIds keeps the manual dog path: $isKept', ({ removedIds, isKept }) => {
+  const course = createNumberedCourse([
+    { id: 'a', x: 5 },
+    { id: 'b', x: 12 },
+    { id: 'c', x: 19 },
+  ]);
+  const manualCourse = moveControlPoint(course, 1, 0, { x: 4, y: 11 });
+
+  expect(hasManualDogPath(removeObstacles(manualCourse, removedIds), 1)).toBe(isKept);
 });

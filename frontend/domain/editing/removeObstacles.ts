@@ -1,5 +1,5 @@
 import type { Course } from '@/domain/course/types';
-import { replaceEntries } from '@/domain/numbering/replaceEntries';
+import { removeEntries } from '@/domain/numbering/entries';
 
 /** Removes the obstacles and their entries, and renumbers every set. */
 export function removeObstacles(course: Course, obstacleIds: readonly string[]): Course {
@@ -8,9 +8,10 @@ export function removeObstacles(course: Course, obstacleIds: readonly string[]):
   if (obstacles.length === course.obstacles.length) return course;
 
   let updatedCourse = { ...course, obstacles };
-  for (const { setNo, entries } of course.numberSets) {
-    const remainingEntries = entries.filter(({ obstacleId }) => !removedIds.has(obstacleId));
-    updatedCourse = replaceEntries(updatedCourse, setNo, remainingEntries);
+  for (const { setNo } of course.numberSets) {
+    updatedCourse = removeEntries(updatedCourse, setNo, (entry) =>
+      removedIds.has(entry.obstacleId),
+    );
   }
   return updatedCourse;
 }

@@ -1,4 +1,8 @@
-import { createNumberedCourse, createObstacleFixture } from '@/dev/testing/courseFixtures';
+import {
+  createCourseFixture,
+  createNumberedCourse,
+  createObstacleFixture,
+} from '@/dev/testing/courseFixtures';
 
 import { alignWithUnderlay, snapToUnderlay } from './snapToUnderlay';
 
@@ -44,5 +48,22 @@ test.each([
 test('a new obstacle takes the pose of the underlay obstacle but keeps its id', () => {
   const obstacle = createObstacleFixture({ id: 'new', x: 10.5 });
 
-  expect(alignWithUnderlay(obstacle, UNDERLAY)).toMatchObject({ id: 'new', x: 10, rotation: 40 });
+  expect(alignWithUnderlay(createCourseFixture(), obstacle, UNDERLAY)).toMatchObject({
+    id: 'new',
+    x: 10,
+    rotation: 40,
+  });
+});
+
+test('a dragged obstacle does not snap onto an occupied position', () => {
+  const course = createNumberedCourse([{ x: 10 }, { id: 'a', x: 10.4 }]);
+
+  expect(snapToUnderlay(course, ['a'], UNDERLAY, 0.5)).toBe(course);
+});
+
+test('a new obstacle does not snap onto an occupied position', () => {
+  const course = createNumberedCourse([{ x: 10 }]);
+  const obstacle = createObstacleFixture({ id: 'new', x: 10.9 });
+
+  expect(alignWithUnderlay(course, obstacle, UNDERLAY)).toBe(obstacle);
 });

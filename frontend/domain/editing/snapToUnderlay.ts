@@ -7,11 +7,24 @@ import { reshapeObstacle } from './reshapeObstacle';
 import { moveObstacles } from './transformObstacles';
 
 const ROTATION_SNAP_DEGREES = 7;
+/** Both in metres. */
 const PLACEMENT_SNAP_RADIUS = 1;
+const OCCUPIED_RADIUS = 0.1;
 
 type SnapPair = { obstacle: Obstacle; target: Obstacle };
 
+/** True if an obstacle of `course` other than `movedObstacles` already stands on `target`. */
+function isOccupied(target: Obstacle, course: Course, movedObstacles: Obstacle[]): boolean {
+  return course.obstacles.some(
+    (obstacle) =>
+      obstacle.kind === target.kind &&
+      getDistance(obstacle, target) <= OCCUPIED_RADIUS &&
+      !movedObstacles.includes(obstacle),
+  );
+}
+
 function findNearestPair(
+  course: Course,
   obstacles: Obstacle[],
   underlayCourse: Course | null,
   radius: number,
@@ -22,7 +35,7 @@ function findNearestPair(
     for (const target of underlayCourse?.obstacles ?? []) {
       if (target.kind !== obstacle.kind) continue;
       const distance = getDistance(obstacle, target);
-      if (distance > minDistance) continue;
+      if (distance > minDistance || isOccupied(target, course, obstacles)) continue;
       minDistance = distance;
       nearestPair = { obstacle, target };
     }
@@ -31,8 +44,8 @@ function findNearestPair(
 }
 
 /**
- * Moves the obstacles rigidly onto the nearest underlay obstacle of the same kind within `radius`
- * metres. A single obstacle also takes that obstacle's rotation if it is already close to it.
+ * Moves the obstacles rigidly onto the nearest unoccupied underlay obstacle of the same kind within
+ * `radius` metres. A single obstacle also takes its rotation if it is already close to it.
  */
 export function snapToUnderlay(
   course: Course,
@@ -40,7 +53,7 @@ export function snapToUnderlay(
   underlayCourse: Course | null,
   radius: number,
 ): Course {
-  const pair = findNearestPair(findObstacles(course, obstacleIds), underlayCourse, radius);
+  const pair = findNearestPair(course, findObstacles(course, obstacleIds), underlayCourse, radius);
   if (!pair) return course;
 
   const { obstacle, target } = pair;
@@ -53,7 +66,11 @@ export function snapToUnderlay(
 }
 
 /** Gives a new obstacle the position and shape of a nearby underlay obstacle of its kind. */
-export function alignWithUnderlay(obstacle: Obstacle, underlayCourse: Course | null): Obstacle {
-  const pair = findNearestPair([obstacle], underlayCourse, PLACEMENT_SNAP_RADIUS);
+export function alignWithUnderlay(
+  course: Course,
+  obstacle: Obstacle,
+  underlayCourse: Course | null,
+): Obstacle {
+  const pair = findNearestPair(course, [obstacle], underlayCourse, PLACEMENT_SNAP_RADIUS);
   return pair ? { ...pair.target, id: obstacle.id } : obstacle;
 }

@@ -2,10 +2,15 @@ import { createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { getEntries } from '@/domain/course/getEntries';
 import type { Course } from '@/domain/course/types';
 import { EditRefusedError } from '@/domain/editing/EditRefusedError';
-import { getDogPathControlPoints, moveControlPoint } from '@/domain/path/manualDogPath';
+import {
+  getDogPathControlPoints,
+  hasManualDogPath,
+  moveControlPoint,
+} from '@/domain/path/manualDogPath';
 
 import { insertNumber, removeNumber } from './entries';
 import { switchEntrySide } from './passageOptions';
+import { setEntryField } from './replaceEntries';
 
 const UNNUMBERED_COURSE = createNumberedCourse(
   [
@@ -44,10 +49,23 @@ test('a side chosen for number 1 is kept when number 2 is added', () => {
   expect(getEntries(course, 1)).toMatchObject([{ position: 'exit' }, { position: 'entry' }]);
 });
 
-test('a one-way obstacle stays forward', () => {
+test('number 1 takes its end from the obstacle that replaces a removed number 2', () => {
+  const course = insertNumber(removeNumber(numberObstacles(['b', 'a']), 1, 2), 1, 2, 'c');
+
+  expect(getEntries(course, 1)[0].position).toBe('entry');
+});
+
+test('switching the side of a one-way obstacle rotates it and keeps its entry forward', () => {
   const course = switchEntrySide(numberObstacles(['c', 'oxer']), 1, 2);
 
+  expect(course.obstacles[3]).toMatchObject({ x: 26, y: 10, rotation: 0 });
   expect(getEntries(course, 1)[1].position).toBe('entry');
+});
+
+test('switching the side of an entry without a fixed end reverses the side that is shown', () => {
+  const course = setEntryField(numberObstacles(['c', 'b']), 1, 2, 'position', 'center');
+
+  expect(getEntries(switchEntrySide(course, 1, 2), 1)[1].position).toBe('entry');
 });
 
 test('inserting a number renumbers the following entries', () => {
@@ -74,6 +92,14 @@ test('an appended number extends a manual dog path', () => {
     { x: 4, y: 11 },
     { x: 19, y: 10 },
   ]);
+});
+
+test('removing the last remaining number removes the manual dog path', () => {
+  const manualCourse = moveControlPoint(numberObstacles(['a', 'b']), 1, 0, { x: 4, y: 11 });
+
+  const course = removeNumber(removeNumber(manualCourse, 1, 2), 1, 1);
+
+  expect(hasManualDogPath(course, 1)).toBe(false);
 });
 
 test('a start line takes no number', () => {

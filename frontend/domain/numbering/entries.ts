@@ -1,10 +1,10 @@
 import { getEntries } from '@/domain/course/getEntries';
-import type { Course } from '@/domain/course/types';
+import type { Course, NumberEntry } from '@/domain/course/types';
 import { assertWithinLimit, EditRefusedError } from '@/domain/editing/EditRefusedError';
 import { findObstacle } from '@/domain/editing/findObstacles';
 import { isNumberable } from '@/domain/obstacles/obstacleSpecs';
 import { chooseEntryPosition } from '@/domain/path/chooseEntryPosition';
-import { extendManualDogPath } from '@/domain/path/manualDogPath';
+import { extendManualDogPath, resetDogPath } from '@/domain/path/manualDogPath';
 
 import { replaceEntries, setEntryField } from './replaceEntries';
 
@@ -38,8 +38,27 @@ export function insertNumber(
   return number === entries.length ? extendManualDogPath(numberedCourse, setNo) : numberedCourse;
 }
 
-/** Removes one entry and renumbers the following ones. The obstacle stays in the ring. */
+/**
+ * Removes the entries that match `predicate` and renumbers the following ones. The only remaining
+ * entry loses the end that its neighbour determined, and an emptied set loses its manual dog path.
+ */
+export function removeEntries(
+  course: Course,
+  setNo: number,
+  predicate: (entry: NumberEntry) => boolean,
+): Course {
+  const entries = getEntries(course, setNo);
+  const remainingEntries = entries.filter((entry) => !predicate(entry));
+  if (remainingEntries.length === entries.length) return course;
+
+  const updatedCourse = replaceEntries(course, setNo, remainingEntries);
+  if (remainingEntries.length === 0) return resetDogPath(updatedCourse, setNo);
+  if (remainingEntries.length > 1) return updatedCourse;
+  const position = chooseEntryPosition(updatedCourse, setNo, 0);
+  return setEntryField(updatedCourse, setNo, 1, 'position', position);
+}
+
+/** Removes one entry. Its obstacle stays in the ring. */
 export function removeNumber(course: Course, setNo: number, number: number): Course {
-  const entries = getEntries(course, setNo).filter((entry) => entry.number !== number);
-  return replaceEntries(course, setNo, entries);
+  return removeEntries(course, setNo, (entry) => entry.number === number);
 }

@@ -37,6 +37,13 @@ test('a new set takes the lowest free number and becomes active', () => {
   });
 });
 
+test('adding a set keeps an active set that was not stored yet', () => {
+  expect(addNumberSet(createCourseWithSets([])).numberSets).toMatchObject([
+    { setNo: 1 },
+    { setNo: 2 },
+  ]);
+});
+
 test('a tenth set is refused', () => {
   expect(() => addNumberSet(createCourseWithSets([1, 2, 3, 4, 5, 6, 7, 8, 9]))).toThrow(
     new EditRefusedError('numberSetCount', 9),
@@ -63,8 +70,10 @@ test('a reversed set runs the same line backwards, except over one-way obstacles
   ]);
 });
 
-test('reversing a set reverses its manual dog path', () => {
-  expect(reverseNumberSet(COURSE, 1).paths[0].points).toEqual([
+test.each(['dog', 'judge'])('reversing a set reverses its drawn %s path', (kind) => {
+  const { paths } = reverseNumberSet(COURSE, 1);
+
+  expect(paths.find((path) => path.kind === kind)?.points).toEqual([
     { x: 9, y: 9 },
     { x: 1, y: 1 },
   ]);

@@ -2,8 +2,8 @@ import { getEntries } from '@/domain/course/getEntries';
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course } from '@/domain/course/types';
 import { assertWithinLimit } from '@/domain/editing/EditRefusedError';
-import { resetDogPath } from '@/domain/path/manualDogPath';
 
+import { removeEntries } from './entries';
 import { reverseEntry } from './passageOptions';
 import { replaceEntries } from './replaceEntries';
 
@@ -24,8 +24,14 @@ export function addNumberSet(course: Course): Course {
   let setNo = 1;
   while (setNumbers.includes(setNo)) setNo++;
 
+  // The active set may not be stored yet, and would disappear once another one is active.
+  const { numberSets } = replaceEntries(
+    course,
+    course.activeSet,
+    getEntries(course, course.activeSet),
+  );
   const paths = course.paths.filter((path) => path.setNo !== setNo);
-  return replaceEntries({ ...course, paths, activeSet: setNo }, setNo, []);
+  return replaceEntries({ ...course, numberSets, paths, activeSet: setNo }, setNo, []);
 }
 
 /** Adds a set with the entries and paths of `sourceSetNo` and makes it active. */
@@ -39,20 +45,18 @@ export function copyNumberSet(course: Course, sourceSetNo: number): Course {
   return replaceEntries({ ...extendedCourse, paths }, setNo, getEntries(course, sourceSetNo));
 }
 
-/** Reverses the order of the entries and of a manual dog path. One-way obstacles stay forward. */
+/** Reverses the order of the entries and of the set's paths. One-way obstacles stay forward. */
 export function reverseNumberSet(course: Course, setNo: number): Course {
   const entries = getEntries(course, setNo).map((entry) => reverseEntry(course, entry));
   const paths = course.paths.map((path) =>
-    path.setNo === setNo && path.kind === 'dog'
-      ? { ...path, points: [...path.points].reverse() }
-      : path,
+    path.setNo === setNo ? { ...path, points: [...path.points].reverse() } : path,
   );
   return replaceEntries({ ...course, paths }, setNo, entries.reverse());
 }
 
 /** Removes the entries and the dog path. Judge and handler strokes stay. */
 export function clearNumberSet(course: Course, setNo: number): Course {
-  return resetDogPath(replaceEntries(course, setNo, []), setNo);
+  return removeEntries(course, setNo, () => true);
 }
 
 /** Removes a set with its paths, unless it is the only one. The other sets keep their numbers. */

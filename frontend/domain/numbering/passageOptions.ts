@@ -1,24 +1,43 @@
 import { getEntries } from '@/domain/course/getEntries';
 import type { Course, NumberEntry, TurnDirection } from '@/domain/course/types';
 import { findObstacle } from '@/domain/editing/findObstacles';
+import { rotateObstacles } from '@/domain/editing/transformObstacles';
 import { OBSTACLE_SPECS, type Traversal } from '@/domain/obstacles/obstacleSpecs';
+import { chooseEntryPosition } from '@/domain/path/chooseEntryPosition';
 
 import { replaceEntries, setEntryField } from './replaceEntries';
 
 const OPPOSITE_TURNS = { auto: 'auto', left: 'right', right: 'left' } as const;
 const OPPOSITE_POSITIONS = { center: 'center', entry: 'exit', exit: 'entry' } as const;
 
-export function getEntryTraversal(course: Course, entry: NumberEntry): Traversal {
+function getEntryTraversal(course: Course, entry: NumberEntry): Traversal {
   const obstacle = findObstacle(course, entry.obstacleId);
   return obstacle ? OBSTACLE_SPECS[obstacle.kind].traversal : 'none';
 }
 
-/** Makes the dog enter at the other end. Only an obstacle that is taken either way changes. */
+export function canSwitchEntrySide(course: Course, entry: NumberEntry): boolean {
+  const traversal = getEntryTraversal(course, entry);
+  return traversal === 'eitherWay' || traversal === 'oneWay';
+}
+
+/** True if switching the side of `entry` also switches other entries, in any set. */
+export function isEntrySideShared(course: Course, entry: NumberEntry): boolean {
+  const obstacleEntries = course.numberSets
+    .flatMap(({ entries }) => entries)
+    .filter(({ obstacleId }) => obstacleId === entry.obstacleId);
+  return getEntryTraversal(course, entry) === 'oneWay' && obstacleEntries.length > 1;
+}
+
+/** Makes the dog enter from the other side. A one-way obstacle is rotated by 180° for that. */
 export function switchEntrySide(course: Course, setNo: number, number: number): Course {
   const entry = getEntries(course, setNo)[number - 1];
-  if (!entry || getEntryTraversal(course, entry) !== 'eitherWay') return course;
-  const position = entry.position === 'exit' ? 'entry' : 'exit';
-  return setEntryField(course, setNo, number, 'position', position);
+  if (!entry || !canSwitchEntrySide(course, entry)) return course;
+  if (getEntryTraversal(course, entry) === 'oneWay') {
+    return rotateObstacles(course, [entry.obstacleId], 180);
+  }
+  const position =
+    entry.position === 'center' ? chooseEntryPosition(course, setNo, number - 1) : entry.position;
+  return setEntryField(course, setNo, number, 'position', position === 'exit' ? 'entry' : 'exit');
 }
 
 export function setTurnDirection(

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import NumberField from '@/components/NumberField';
 import type { Units } from '@/domain/course/types';
 import { clamp } from '@/domain/geometry/clamp';
 import { convertFromMetres, convertToMetres, roundToMillimetre } from '@/domain/units/conversion';
-import NumberField from '@/features/editor/inspector/NumberField';
 
 type Props = {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import Screen from '@/components/Screen';
-import { COLORS, RADII, SPACING } from '@/constants/theme';
+import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 
 import EditorCanvas from './canvas/EditorCanvas';
 import EditorHeader from './header/EditorHeader';
@@ -17,12 +17,14 @@ import ModeRail from './toolbar/ModeRail';
 import ModeTabs from './toolbar/ModeTabs';
 import { useEditorLayout } from './useEditorLayout';
 import { useHardwareBack } from './useHardwareBack';
+import { usePersistedLegLengths } from './usePersistedLegLengths';
 
 /** Arranges the controls around the canvas, which stays mounted when the layout changes. */
 export default function EditorLayout(): ReactElement {
   const { isLandscape, hasSidePanel, hasBottomToolbar } = useEditorLayout();
   useKeyboardShortcuts();
   useHardwareBack();
+  usePersistedLegLengths();
 
   return (
     <Screen avoidsKeyboard={false}>
@@ -30,7 +32,7 @@ export default function EditorLayout(): ReactElement {
       <StorageNotices />
       <View style={styles.workspace}>
         {isLandscape && <ModeRail />}
-        <View style={styles.canvas}>
+        <View style={styles.canvas} onTouchStart={Keyboard.dismiss}>
           <NestingChip />
           <EditorCanvas />
           <View style={styles.messageOverlay}>
@@ -44,18 +46,18 @@ export default function EditorLayout(): ReactElement {
           </View>
         )}
         {!hasSidePanel && isLandscape && (
-          <View style={[styles.toolSurface, styles.toolColumn]}>
+          <View style={styles.toolColumn}>
             <CompactToolbar />
           </View>
         )}
       </View>
       {hasBottomToolbar && (
-        <>
-          <View style={[styles.toolSurface, styles.toolRow]}>
+        <View style={styles.bottomToolbar}>
+          <View style={styles.toolRow}>
             <CompactToolbar />
           </View>
           <ModeTabs style={styles.bottomModeTabs} />
-        </>
+        </View>
       )}
       <EditorSheets />
     </Screen>
@@ -75,13 +77,25 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   sideColumn: { width: 316, gap: SPACING.sm, padding: SPACING.md, paddingLeft: SPACING.xs },
-  toolColumn: { width: 180 },
-  toolSurface: {
+  toolColumn: {
+    width: 180,
     margin: SPACING.xs,
     overflow: 'hidden',
     backgroundColor: COLORS.surfaceMuted,
     borderRadius: RADII.control + 2,
   },
-  toolRow: { height: 70, marginTop: 0 },
-  bottomModeTabs: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.xs },
+  // The side borders lie outside the screen, so that only the top edge and its corners show.
+  bottomToolbar: {
+    marginHorizontal: -SIZES.borderWidth,
+    paddingTop: 6,
+    paddingBottom: SPACING.xs,
+    overflow: 'hidden',
+    borderColor: COLORS.primary,
+    borderWidth: SIZES.borderWidth,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADII.dialog,
+    borderTopRightRadius: RADII.dialog,
+  },
+  toolRow: { height: 70 },
+  bottomModeTabs: { paddingHorizontal: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import { getMapLabels, tapCanvas } from '@/dev/testing/canvasGestures';
 import { createCourseFixture, createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { renderEditor } from '@/dev/testing/renderEditor';
 import { pressControl } from '@/dev/testing/userActions';
+import { copyNumberSet } from '@/domain/numbering/numberSets';
 
 const STRAIGHT_COURSE = createNumberedCourse([{ x: 5 }, { kind: 'wall', x: 15 }, { x: 25 }]);
 
@@ -91,4 +92,21 @@ test('a tap on a start line says that it takes no number', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(
     'Start, finish and handler area take no number.',
   );
+});
+
+test('taking a seesaw from the other side says that its number in another set changed too', async () => {
+  await renderEditor(copyNumberSet(createNumberedCourse([{ x: 5 }, { kind: 'seesaw', x: 15 }]), 1));
+  await selectNumber(/2\. Seesaw/);
+
+  await pressControl('Take from other side');
+
+  expect(screen.getByText(/its other numbers changed side too/)).toBeOnTheScreen();
+});
+
+test('Number mode explains how to change an existing number', async () => {
+  await renderEditor(STRAIGHT_COURSE);
+
+  await pressControl('Number', 'tab');
+
+  expect(screen.getByText('Tap a number to change its side or turn')).toBeOnTheScreen();
 });

@@ -49,19 +49,46 @@ test('the hardware back button clears the selection before it leaves the editor'
   expect(handleBackPress()).toBe(false);
 });
 
-test('a dismissed offer to reset the dog path is not repeated for the next move', async () => {
-  const points = [
-    { x: 5, y: 10 },
-    { x: 22, y: 10 },
-  ];
-  await renderEditor({ ...COURSE, paths: [{ setNo: 1, kind: 'dog', points, isManual: true }] });
-  await dragCanvas({ x: 5, y: 10 }, { x: 5, y: 15 });
-  expect(screen.getByRole('button', { name: 'Reset to auto' })).toBeOnTheScreen();
+describe('a dismissed offer to reset the dog path', () => {
+  async function dismissOffer(): Promise<void> {
+    const points = [
+      { x: 5, y: 10 },
+      { x: 22, y: 10 },
+    ];
+    await renderEditor({ ...COURSE, paths: [{ setNo: 1, kind: 'dog', points, isManual: true }] });
+    await dragCanvas({ x: 5, y: 10 }, { x: 5, y: 15 });
+    await pressControl('Close');
+  }
 
-  await pressControl('Close');
-  await dragCanvas({ x: 5, y: 15 }, { x: 5, y: 20 });
+  test('is not repeated for the next move', async () => {
+    await dismissOffer();
 
-  expect(screen.queryByRole('button', { name: 'Reset to auto' })).not.toBeOnTheScreen();
+    await dragCanvas({ x: 5, y: 15 }, { x: 5, y: 20 });
+
+    expect(screen.queryByRole('button', { name: 'Reset to auto' })).not.toBeOnTheScreen();
+  });
+
+  test('returns when the side of a number changes', async () => {
+    await dismissOffer();
+    await pressControl('Details');
+
+    await pressControl('Take from other side');
+
+    expect(screen.getByRole('button', { name: 'Reset to auto' })).toBeOnTheScreen();
+  });
+});
+
+test('leg lengths stay shown when the course is opened again', async () => {
+  await renderEditor(COURSE);
+  await pressControl('Paths', 'tab');
+  await pressControl('Show');
+  await pressControl('Show all leg lengths', 'switch');
+  await pressControl('Back');
+
+  await pressControl(/^Spring Cup/);
+
+  await pressControl(/^Dog path length/);
+  expect(screen.getByRole('switch', { name: 'Show all leg lengths' })).toBeChecked();
 });
 
 test('the length chip shows the standard course time once a speed is set', async () => {

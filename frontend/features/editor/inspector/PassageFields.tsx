@@ -2,18 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import SegmentedControl from '@/components/SegmentedControl';
 import { SPACING } from '@/constants/theme';
 import type { NumberEntry } from '@/domain/course/types';
-import {
-  getEntryTraversal,
-  setTurnDirection,
-  switchEntrySide,
-} from '@/domain/numbering/passageOptions';
+import { canSwitchEntrySide, setTurnDirection } from '@/domain/numbering/passageOptions';
 
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
+import { useSwitchEntrySide } from '../useSwitchEntrySide';
 
 const TURN_DIRECTIONS = ['auto', 'left', 'right'] as const;
 
@@ -23,8 +19,8 @@ type Props = { entry: NumberEntry };
 export default function PassageFields({ entry }: Props): ReactElement {
   const { t } = useTranslation();
   const { editActiveSet } = useEditorActions();
-  const currentCourse = useEditorStore((state) => state.course);
-  const traversal = getEntryTraversal(currentCourse, entry);
+  const switchEntrySide = useSwitchEntrySide();
+  const canSwitchSide = useEditorStore((state) => canSwitchEntrySide(state.course, entry));
   const { number } = entry;
 
   return (
@@ -41,19 +37,14 @@ export default function PassageFields({ entry }: Props): ReactElement {
           editActiveSet((course, setNo) => setTurnDirection(course, setNo, number, turnDirection))
         }
       />
-      {traversal === 'eitherWay' && (
+      {canSwitchSide && (
         <Button
           isCompact
           variant="secondary"
           icon="swap-horizontal"
           label={t('editor.numbers.otherSide')}
-          onPress={() => editActiveSet((course, setNo) => switchEntrySide(course, setNo, number))}
+          onPress={() => switchEntrySide(entry)}
         />
-      )}
-      {traversal === 'oneWay' && (
-        <AppText variant="caption" color="textSecondary">
-          {t('editor.numbers.oneWay')}
-        </AppText>
       )}
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import NumberField from '@/components/NumberField';
 import { SPACING } from '@/constants/theme';
 import type { Obstacle } from '@/domain/course/types';
 import { reshapeObstacle } from '@/domain/editing/reshapeObstacle';
@@ -9,13 +10,12 @@ import { setObstacleCenter } from '@/domain/editing/transformObstacles';
 import { convertFromMetres, convertToMetres } from '@/domain/units/conversion';
 
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
-import NumberField from './NumberField';
 
 type Props = { obstacle: Obstacle };
 
 export default function PoseFields({ obstacle }: Props): ReactElement {
   const { t } = useTranslation();
-  const { applyEdit } = useEditorActions();
+  const { applyEdit, subscribeToEditStart } = useEditorActions();
   const { units, width, length } = useEditorStore((state) => state.course);
   const axes = [
     { axis: 'x', ringSide: width },
@@ -36,6 +36,7 @@ export default function PoseFields({ obstacle }: Props): ReactElement {
               setObstacleCenter(course, obstacle.id, { [axis]: convertToMetres(value, units) }),
             )
           }
+          subscribeToCommitRequests={subscribeToEditStart}
           style={styles.field}
         />
       ))}
@@ -46,6 +47,7 @@ export default function PoseFields({ obstacle }: Props): ReactElement {
         onCommit={(rotation) =>
           applyEdit((course) => reshapeObstacle(course, obstacle.id, { rotation }))
         }
+        subscribeToCommitRequests={subscribeToEditStart}
         style={styles.rotationField}
       />
     </View>

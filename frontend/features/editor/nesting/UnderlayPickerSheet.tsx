@@ -11,8 +11,10 @@ export default function UnderlayPickerSheet(): ReactElement {
   const { applyEdit, closeSheet } = useEditorActions();
   const courseId = useEditorStore((state) => state.course.id);
 
-  function selectUnderlay(underlayCourse: Course): void {
-    applyEdit((course) => ({ ...course, underlayCourseId: underlayCourse.id }));
+  function selectUnderlay({ id }: Course): void {
+    applyEdit((course) =>
+      course.underlayCourseId === id ? course : { ...course, underlayCourseId: id },
+    );
     closeSheet();
   }
 

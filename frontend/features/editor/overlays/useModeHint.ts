@@ -7,15 +7,31 @@ import type { EditorMode, EditorState, PathTool } from '../store/editorState';
 import { getActiveEntries } from '../store/selection';
 import { useEditorStore, useEditorStoreApi } from '../store/useEditorStore';
 
-type ToolName = Exclude<EditorMode, 'paths'> | PathTool;
+type ToolName = Exclude<EditorMode, 'paths'> | PathTool | 'selectNumber';
 
 const NO_TOOLS: ToolName[] = [];
 
-function getToolName({ mode, pathTool }: EditorState): ToolName {
-  return mode === 'paths' ? pathTool : mode;
+function getToolName(state: EditorState): ToolName {
+  const { mode, pathTool, selectedNumber } = state;
+  if (mode === 'paths') return pathTool;
+  const canSelectNumber = selectedNumber === null && getActiveEntries(state).length > 1;
+  return mode === 'number' && canSelectNumber ? 'selectNumber' : mode;
 }
 
-/** Returns what the current tool needs first, or else its hint until it has made an edit on this device. */
+function isToolUse(toolName: ToolName, state: EditorState, previousState: EditorState): boolean {
+  if (toolName === 'select') return state.selectedIds.length > 0;
+  // An appended number is selected automatically, so only an earlier one counts.
+  if (toolName === 'selectNumber') {
+    return state.selectedNumber !== null && state.selectedNumber < getActiveEntries(state).length;
+  }
+  return (
+    state.undoStack.length > previousState.undoStack.length &&
+    state.openSheetName === null &&
+    state.course.activeSet === previousState.course.activeSet
+  );
+}
+
+/** Returns what the current tool needs first, or else its hint until its first use on this device. */
 export function useModeHint(): string | null {
   const { t } = useTranslation();
   const store = useEditorStoreApi();
@@ -33,11 +49,7 @@ export function useModeHint(): string | null {
   useEffect(() => {
     if (!isFirstUse) return;
     return store.subscribe((state, previousState) => {
-      const isToolEdit =
-        state.undoStack.length > previousState.undoStack.length &&
-        state.openSheetName === null &&
-        state.course.activeSet === previousState.course.activeSet;
-      if (isToolEdit) setUsedTools([...usedTools, toolName]);
+      if (isToolUse(toolName, state, previousState)) setUsedTools([...usedTools, toolName]);
     });
   }, [isFirstUse, setUsedTools, store, toolName, usedTools]);
 

@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import PathLegendSample from '@/components/course-map/PathLegendSample';
 import FieldLabel from '@/components/FieldLabel';
 import SwitchRow from '@/components/SwitchRow';
+import { PATH_KINDS } from '@/features/export/exportOptions';
 
 import ToolRow from '../inspector/ToolRow';
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
-import { PATH_KINDS, usePathTools } from '../toolbar/usePathTools';
+import { usePathTools } from '../toolbar/usePathTools';
 import LegLengthsSwitch from './LegLengthsSwitch';
 import Panel from './Panel';
 

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import Sheet from '@/components/Sheet';
 
 import { describeSelection } from '../inspector/describeObstacles';
-import Inspector from '../inspector/Inspector';
+import ObstacleFields from '../inspector/ObstacleFields';
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 
+/** The fields of the selected obstacle. Move, rotate and flip stay in the toolbar, beside the map. */
 export default function InspectorSheet(): ReactElement {
   const { t } = useTranslation();
   const { closeSheet } = useEditorActions();
@@ -20,7 +21,7 @@ export default function InspectorSheet(): ReactElement {
 
   return (
     <Sheet title={describeSelection(course, selectedIds, t)} onClose={closeSheet}>
-      <Inspector />
+      <ObstacleFields obstacleId={selectedIds[0]} />
     </Sheet>
   );
 }

@@ -17,6 +17,7 @@ export default function MenuSheet(): ReactElement {
   const createNextCourse = useCreateNextCourse();
   const { openSheet, closeSheet } = useEditorActions();
   const course = useEditorStore((state) => state.course);
+  const underlayCourse = useEditorStore((state) => state.underlayCourse);
   const params = { courseId: course.id };
 
   const actions: SheetAction[] = [
@@ -47,6 +48,9 @@ export default function MenuSheet(): ReactElement {
     {
       icon: 'layers-outline',
       label: t('editor.menu.underlay'),
+      description: underlayCourse
+        ? t('editor.nesting.current', { title: underlayCourse.title })
+        : undefined,
       onPress: () => openSheet('nesting'),
     },
   ];

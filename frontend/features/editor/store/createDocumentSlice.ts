@@ -39,6 +39,7 @@ export function createDocumentSlice(
   let gestureEdit: CourseEdit | null = null;
   /** A course that arrived during the active gesture. */
   let deferredCourse: Course | null = null;
+  const editStartListeners = new Set<() => void>();
 
   function showCourse(course: Course, changes?: Partial<DocumentState>): void {
     set({ course, ...reconcileSelection(get(), course), ...changes });
@@ -67,8 +68,14 @@ export function createDocumentSlice(
     if (receivedCourse) receiveCourse(receivedCourse);
   }
 
-  function applyEdit(edit: CourseEdit): boolean {
+  /** Lets a field commit its typed value first, because a touch elsewhere does not blur it. */
+  function prepareEdit(): void {
     endGesture();
+    editStartListeners.forEach((listener) => listener());
+  }
+
+  function applyEdit(edit: CourseEdit): boolean {
+    prepareEdit();
     const { course, undoStack } = get();
     const result = tryEdit(addSizeCheck(edit), course);
     if (result instanceof EditRefusedError) {
@@ -96,8 +103,13 @@ export function createDocumentSlice(
     receiveCourse,
     cancelGesture: endGesture,
 
+    subscribeToEditStart: (listener) => {
+      editStartListeners.add(listener);
+      return () => editStartListeners.delete(listener);
+    },
+
     beginGesture: () => {
-      endGesture();
+      prepareEdit();
       set({ isGestureActive: true });
     },
 
@@ -119,7 +131,7 @@ export function createDocumentSlice(
     },
 
     undo: () => {
-      endGesture();
+      prepareEdit();
       const { course, undoStack, redoStack } = get();
       const step = undoStack.at(-1);
       if (!step) return;

@@ -3,9 +3,10 @@ import { shallow } from 'zustand/shallow';
 import { addObstacle } from '@/domain/editing/addObstacle';
 import { copyObstacles } from '@/domain/editing/copyObstacles';
 import { flipObstacles } from '@/domain/editing/mirroring';
+import { nudgeObstacles } from '@/domain/editing/nudgeObstacles';
 import { removeObstacles } from '@/domain/editing/removeObstacles';
 import { alignWithUnderlay } from '@/domain/editing/snapToUnderlay';
-import { moveObstacles, rotateObstacles } from '@/domain/editing/transformObstacles';
+import { rotateObstacles } from '@/domain/editing/transformObstacles';
 import { insertNumber, removeNumber } from '@/domain/numbering/entries';
 import { createObstacle } from '@/domain/obstacles/createObstacle';
 import { removeControlPoint } from '@/domain/path/manualDogPath';
@@ -28,6 +29,7 @@ export function createToolActions(
     placeObstacle: (point) => {
       const { applyEdit, paletteKind, underlayCourse } = get();
       const obstacle = alignWithUnderlay(
+        get().course,
         createObstacle(createId(), paletteKind, point),
         underlayCourse,
       );
@@ -60,7 +62,7 @@ export function createToolActions(
       const { applyEdit, selectedIds, isViewRotated } = get();
       const distance = getNudgeDistance(get().course.units, isLargeStep);
       const delta = convertToRingVector(direction, distance, isViewRotated);
-      applyEdit((course) => moveObstacles(course, selectedIds, delta));
+      applyEdit((course) => nudgeObstacles(course, selectedIds, delta));
     },
 
     rotateSelection: (degrees) => {

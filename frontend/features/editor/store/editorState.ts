@@ -59,6 +59,8 @@ export type DocumentActions = {
   showSet: (setNo: number) => void;
   /** Takes the library's copy of the course whenever that changes. */
   receiveCourse: (course: Course) => void;
+  /** Calls `listener` before each edit, gesture and undo. Returns the unsubscribe function. */
+  subscribeToEditStart: (listener: () => void) => () => void;
 };
 
 /** Tools, selection and view options. None of these is saved with the course. */

@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  getEntryTraversal,
-  setTurnDirection,
-  switchEntrySide,
-} from '@/domain/numbering/passageOptions';
+import { canSwitchEntrySide, setTurnDirection } from '@/domain/numbering/passageOptions';
 
 import { getSelectedEntry } from '../store/selection';
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
+import { useSwitchEntrySide } from '../useSwitchEntrySide';
 import NumberBadge from './NumberBadge';
 import RotationIcon from './RotationIcon';
 import type { Tool } from './tool';
@@ -21,6 +18,7 @@ export default function NumberTools(): ReactElement {
   const { t } = useTranslation();
   const { editActiveSet, openSheet } = useEditorActions();
   const sequenceTools = useSequenceTools();
+  const switchEntrySide = useSwitchEntrySide();
   const currentCourse = useEditorStore((state) => state.course);
   const entry = useEditorStore(getSelectedEntry);
 
@@ -45,8 +43,8 @@ export default function NumberTools(): ReactElement {
       icon: 'swap-horizontal',
       label: t('editor.numbers.otherSideShort'),
       accessibilityLabel: t('editor.numbers.otherSide'),
-      isDisabled: getEntryTraversal(currentCourse, entry) !== 'eitherWay',
-      onPress: () => editActiveSet((course, setNo) => switchEntrySide(course, setNo, number)),
+      isDisabled: !canSwitchEntrySide(currentCourse, entry),
+      onPress: () => switchEntrySide(entry),
     },
     ...TURN_SIDES.map((side): Tool => ({
       id: side,

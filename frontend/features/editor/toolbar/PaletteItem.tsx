@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import AppText from '@/components/AppText';
 import ObstacleIcon from '@/components/course-map/ObstacleIcon';
@@ -12,9 +12,9 @@ import type { ObstacleKind } from '@/domain/course/types';
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 import { useEditorLayout } from '../useEditorLayout';
 
-type Props = { kind: ObstacleKind };
+type Props = { kind: ObstacleKind; onLayout: ViewProps['onLayout'] };
 
-export default function PaletteItem({ kind }: Props): ReactElement {
+export default function PaletteItem({ kind, onLayout }: Props): ReactElement {
   const { t } = useTranslation();
   const { hasSidePanel, hasBottomToolbar } = useEditorLayout();
   const { setPaletteKind } = useEditorActions();
@@ -23,7 +23,7 @@ export default function PaletteItem({ kind }: Props): ReactElement {
   const gridCellStyle = hasSidePanel ? styles.threeColumnCell : styles.twoColumnCell;
 
   return (
-    <View style={[styles.cell, !hasBottomToolbar && gridCellStyle]}>
+    <View onLayout={onLayout} style={[styles.cell, !hasBottomToolbar && gridCellStyle]}>
       <PressableSurface
         {...getSelectionProps('radio', isSelected)}
         aria-label={name}
@@ -34,7 +34,7 @@ export default function PaletteItem({ kind }: Props): ReactElement {
           isSelected && styles.selected,
         ]}
       >
-        <ObstacleIcon kind={kind} size={hasSidePanel ? 44 : 36} />
+        <ObstacleIcon kind={kind} size={hasSidePanel ? 44 : 34} />
         <AppText
           variant="small"
           isCentered
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     borderWidth: SIZES.borderWidth,
   },
-  rowTile: { minWidth: 60, paddingHorizontal: SPACING.xs },
+  rowTile: { minWidth: 60, paddingHorizontal: SPACING.sm },
   gridTile: { paddingVertical: SPACING.xs },
   selected: { backgroundColor: COLORS.selectedRow, borderColor: COLORS.text },
   name: { alignSelf: 'stretch' },

@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PATH_KINDS } from '@/features/export/exportOptions';
+
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 import NestedToolStrip from './NestedToolStrip';
 import type { Tool } from './tool';
 import ToolStrip from './ToolStrip';
-import { PATH_KINDS, usePathTools } from './usePathTools';
+import { usePathTools } from './usePathTools';
 
 function getVisibilityProps(isVisible: boolean): Pick<Tool, 'role' | 'icon' | 'isSelected'> {
   return { role: 'switch', icon: isVisible ? 'eye' : 'eye-off-outline', isSelected: isVisible };

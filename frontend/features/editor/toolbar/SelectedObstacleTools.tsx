@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEditorActions } from '../store/useEditorStore';
+import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 import NestedToolStrip from './NestedToolStrip';
+import type { Tool } from './tool';
 import ToolStrip from './ToolStrip';
 import { useSelectionTools } from './useSelectionTools';
 import { useTransformTools } from './useTransformTools';
@@ -20,6 +21,7 @@ export default function SelectedObstacleTools(): ReactElement {
   const { openSheet } = useEditorActions();
   const { multiSelectTool } = useSelectionTools();
   const transformTools = useTransformTools();
+  const isSingleObstacle = useEditorStore((state) => state.selectedIds.length === 1);
   const [openGroupId, setOpenGroupId] = useState<ToolGroupId | null>(null);
 
   if (openGroupId) {
@@ -27,16 +29,18 @@ export default function SelectedObstacleTools(): ReactElement {
       <NestedToolStrip tools={transformTools[openGroupId]} onDone={() => setOpenGroupId(null)} />
     );
   }
+
+  const detailsTool: Tool = {
+    id: 'details',
+    icon: 'options-outline',
+    label: t('editor.tools.details'),
+    onPress: () => openSheet('inspector'),
+  };
   return (
     <ToolStrip
       tools={[
         { ...multiSelectTool, label: t('editor.tools.multiSelectShort') },
-        {
-          id: 'details',
-          icon: 'options-outline',
-          label: t('editor.tools.details'),
-          onPress: () => openSheet('inspector'),
-        },
+        ...(isSingleObstacle ? [detailsTool] : []),
         ...TOOL_GROUPS.map(({ id, icon }) => ({
           id,
           icon,

@@ -1,15 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useEditorLayout } from '../useEditorLayout';
 
-type Props = { children: ReactNode };
+type Props = { children: ReactNode; ref?: Ref<ScrollView> };
 
 /** Lays out tools as one scrolling row on an upright phone, and as a wrapping grid elsewhere. */
-export default function ToolScrollView({ children }: Props): ReactElement {
+export default function ToolScrollView({ children, ref }: Props): ReactElement {
   const { hasBottomToolbar } = useEditorLayout();
   return (
     <ScrollView
+      ref={ref}
       horizontal={hasBottomToolbar}
       alwaysBounceHorizontal={false}
       alwaysBounceVertical={false}

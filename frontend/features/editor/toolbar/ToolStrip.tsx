@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import ToolButton from '@/components/ToolButton';
-import { COLORS } from '@/constants/theme';
+import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { useEditorLayout } from '../useEditorLayout';
 import type { Tool } from './tool';
@@ -20,21 +20,29 @@ export default function ToolStrip({ tools }: Props): ReactElement {
       style={hasBottomToolbar ? styles.rowButton : styles.gridButton}
     />
   ));
-  if (!hasBottomToolbar || tools.at(-1)?.color !== 'danger')
-    return <ToolScrollView>{buttons}</ToolScrollView>;
+  if (!hasBottomToolbar) return <ToolScrollView>{buttons}</ToolScrollView>;
 
+  const hasFixedTool = tools.at(-1)?.color === 'danger';
   return (
     <View style={styles.row}>
-      <ToolScrollView>{buttons.slice(0, -1)}</ToolScrollView>
-      <View style={styles.fixedArea}>{buttons.at(-1)}</View>
+      <ToolScrollView>{hasFixedTool ? buttons.slice(0, -1) : buttons}</ToolScrollView>
+      {hasFixedTool && <View style={styles.fixedArea}>{buttons.at(-1)}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row' },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    marginHorizontal: SPACING.xs,
+    marginBottom: SPACING.xs,
+    overflow: 'hidden',
+    backgroundColor: COLORS.surfaceMuted,
+    borderRadius: RADII.control,
+  },
   fixedArea: {
-    marginVertical: 8,
+    marginVertical: 6,
     paddingHorizontal: 2,
     borderLeftColor: COLORS.borderStrong,
     borderLeftWidth: 1,

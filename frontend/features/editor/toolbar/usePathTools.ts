@@ -5,8 +5,6 @@ import { hasManualDogPath, resetDogPath } from '@/domain/path/manualDogPath';
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 import type { Tool } from './tool';
 
-export const PATH_KINDS = ['dog', 'handler', 'judge'] as const;
-
 const PATH_TOOLS = [
   { id: 'dog', icon: 'paw-outline' },
   { id: 'handler', icon: 'walk-outline' },

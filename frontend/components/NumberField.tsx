@@ -1,11 +1,15 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import TextField from '@/components/TextField';
-import { useFormatters } from '@/components/useFormatters';
-import { useToast } from '@/components/useToast';
 import { parseDecimal } from '@/domain/units/parseDecimal';
+
+import TextField from './TextField';
+import { useFormatters } from './useFormatters';
+import { useToast } from './useToast';
+
+/** Keeps a pasted run of digits from being parsed as Infinity. */
+const MAX_TEXT_LENGTH = 30;
 
 type Props = {
   label: string;
@@ -16,6 +20,8 @@ type Props = {
   onCommit: (value: number) => void;
   /** Called for a blank field. Without it, a blank field returns to `value`. */
   onClear?: () => void;
+  /** Subscribes to further events that commit the typed text. Returns the unsubscribe function. */
+  subscribeToCommitRequests?: (listener: () => void) => () => void;
   placeholder?: string;
   hint?: string;
   range?: { min: number; max: number };
@@ -39,6 +45,7 @@ export default function NumberField({
   unit,
   onCommit,
   onClear,
+  subscribeToCommitRequests,
   range,
   ...fieldProps
 }: Props): ReactElement {
@@ -46,24 +53,28 @@ export default function NumberField({
   const { formatNumber } = useFormatters();
   const showToast = useToast();
   const [draft, setDraft] = useState<Draft | null>(null);
-  // A drag, nudge or undo that changes `value` is newer than the typed text.
+  // Several events can finish the same draft before the next render.
+  const committedDraftRef = useRef<Draft | null>(null);
+  // A change of `value` from elsewhere is newer than the typed text.
   if (draft && draft.baseValue !== value) setDraft(null);
 
   /** Returns the reason if the draft is invalid. */
   function commitDraft(): string | undefined {
-    if (!draft) return undefined;
+    if (!draft || draft === committedDraftRef.current) return undefined;
     if (draft.text.trim() === '') {
+      committedDraftRef.current = draft;
       onClear?.();
       return undefined;
     }
     const typedValue = parseWithUnit(draft.text, unit);
-    if (typedValue === null) return t('editor.inspector.notANumber');
+    if (typedValue === null) return t('common.numberField.notANumber');
     if (range && (typedValue < range.min || typedValue > range.max)) {
-      return t('editor.inspector.outOfRange', {
+      return t('common.numberField.outOfRange', {
         min: formatNumber(range.min),
         max: formatNumber(range.max),
       });
     }
+    committedDraftRef.current = draft;
     onCommit(typedValue);
     return undefined;
   }
@@ -75,9 +86,15 @@ export default function NumberField({
 
   const commitOnUnmount = useEffectEvent(() => {
     const reason = commitDraft();
-    if (reason) showToast(t('editor.inspector.notApplied', { label, reason }), { isError: true });
+    if (reason) showToast(t('common.numberField.notApplied', { label, reason }), { isError: true });
   });
   useEffect(() => () => commitOnUnmount(), []);
+
+  const commitOnRequest = useEffectEvent(finishEditing);
+  useEffect(
+    () => subscribeToCommitRequests?.(() => commitOnRequest()),
+    [subscribeToCommitRequests],
+  );
 
   return (
     <TextField
@@ -86,6 +103,7 @@ export default function NumberField({
       value={draft?.text ?? (value === null ? '' : formatNumber(value))}
       error={draft?.error}
       inputMode="decimal"
+      maxLength={MAX_TEXT_LENGTH}
       returnKeyType="done"
       selectTextOnFocus
       onChangeText={(text) => setDraft({ text, baseValue: value })}
