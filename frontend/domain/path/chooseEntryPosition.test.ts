@@ -26,3 +26,13 @@ test('number 1 is taken towards number 2', () => {
 
   expect(chooseEntryPosition(course, 1, 0)).toBe('exit');
 });
+
+test('a hoop after a barrel is entered from the side on which the dog leaves the barrel', () => {
+  const course = createNumberedCourse([
+    { kind: 'hoop', x: 5, y: 12 },
+    { kind: 'barrel', x: 11, y: 12 },
+    { kind: 'hoop', x: 11, y: 6 },
+  ]);
+
+  expect(chooseEntryPosition(course, 1, 2)).toBe('exit');
+});

@@ -9,7 +9,10 @@ import type { CourseLayout } from './types';
 /** Metres. Within this difference the two directions tie, and forward wins. */
 const TIE_TOLERANCE = 0.001;
 
-/** Measures the line from the previous number to the next with `position` at `entryIndex`. */
+/** How a neighbour is taken, such as the side of a barrel, depends on its own neighbours. */
+const AFFECTED_NEIGHBOR_COUNT = 2;
+
+/** Measures the line through the numbers around `entryIndex`, with `position` at that entry. */
 function measureLine(
   course: CourseLayout,
   setNo: number,
@@ -18,7 +21,7 @@ function measureLine(
 ): number {
   const entries = getEntries(course, setNo)
     .map((entry, index) => (index === entryIndex ? { ...entry, position } : entry))
-    .slice(Math.max(0, entryIndex - 1), entryIndex + 2);
+    .filter((_, index) => Math.abs(index - entryIndex) <= AFFECTED_NEIGHBOR_COUNT);
   const passages = getPassages({ ...course, numberSets: [{ setNo, entries }] }, setNo);
   return buildAutomaticDogPath(passages, course).totalLength;
 }

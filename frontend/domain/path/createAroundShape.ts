@@ -4,8 +4,9 @@ import { clamp } from '@/domain/geometry/clamp';
 import { createPose, getDistance, movePoint } from '@/domain/geometry/vector';
 import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 
+import { getCenterTurn } from './getCenterTurn';
 import { getDistanceToRingEdge } from './getDistanceToRingEdge';
-import { getCenterTurn, type PassageContext } from './passageContext';
+import type { PassageContext } from './passageContext';
 import { applyTurnSign, STRAIGHT_AHEAD_TOLERANCE, TURN_SIGNS, type TurnSign } from './turnSigns';
 import type { PassageShape } from './types';
 
@@ -25,13 +26,13 @@ function chooseRadius({ obstacle, ring }: PassageContext): number {
 
 /** Follows the course's own turn, except that a nearly straight pass avoids the ring's edge. */
 function chooseTurnSign(context: PassageContext, radius: number): TurnSign {
-  const { heading, turn } = getCenterTurn(context);
-  const isLeftTurn = turn >= 0;
-  const passingPoint = movePoint(context.obstacle, heading + (isLeftTurn ? -90 : 90), radius);
-  const isSideSwapped =
+  const { heading, turn, turnSign } = getCenterTurn(context);
+  const passingPoint = movePoint(context.obstacle, heading - 90 * turnSign, radius);
+  const isSideBlocked =
     Math.abs(turn) <= STRAIGHT_AHEAD_TOLERANCE &&
     getDistanceToRingEdge(passingPoint, context.ring) < 0;
-  return isLeftTurn === isSideSwapped ? -1 : 1;
+  if (!isSideBlocked) return turnSign;
+  return turnSign === 1 ? -1 : 1;
 }
 
 /** Follows a circle around a barrel or gate, which stays on the inside of the turn. */

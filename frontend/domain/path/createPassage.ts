@@ -7,7 +7,8 @@ import { getCenterLine } from '@/domain/obstacles/centerLine';
 import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 
 import { createAroundShape } from './createAroundShape';
-import { getCenterTurn, isPassageReversed, type PassageContext } from './passageContext';
+import { getCenterTurn } from './getCenterTurn';
+import { isPassageReversed, type PassageContext } from './passageContext';
 import { getPassageSpec } from './passageSpecs';
 import { applyTurnSign, TURN_SIGNS } from './turnSigns';
 import type { Passage, PassageShape } from './types';
@@ -89,7 +90,8 @@ function createTableShape(context: PassageContext): PassageShape {
     movePoint(obstacle, crossingHeading, offset),
   );
   const [entry, exit] = points.map((point) => createPose(point, crossingHeading));
-  return { entry, exit, points, requiredExitTurn: 0 };
+  const exitTurn = getExitTurn(context, exit, crossingHeading);
+  return { entry, exit, points, requiredExitTurn: getRequiredExitTurn(context, exitTurn) };
 }
 
 function createShape(context: PassageContext): PassageShape {

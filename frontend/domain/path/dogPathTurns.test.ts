@@ -54,6 +54,30 @@ describe('wraps and backsides', () => {
     expect(sumTurns(wrap.points)).toBeLessThan(-240);
   });
 
+  test('a wrap after the tyre clears its feet', () => {
+    const course = createNumberedCourse([
+      { kind: 'tyre', x: 10, y: 10 },
+      { x: 11, y: 20, rotation: 90 },
+    ]);
+
+    const wrap = buildDogPath(overrideEntry(course, 1, { turnDirection: 'right' }), 1).legs[0];
+
+    const pointsBehindTyre = wrap.points.filter(({ x }) => x < 10);
+    expect(getDistanceToPolyline({ x: 10, y: 10 }, pointsBehindTyre)).toBeGreaterThan(0.6);
+  });
+
+  test('a turn side applies to a table', () => {
+    const course = createNumberedCourse([
+      { x: 4 },
+      { kind: 'table', x: 10 },
+      { x: 10, y: 17, rotation: 90 },
+    ]);
+
+    const { points } = buildDogPath(overrideEntry(course, 2, { turnDirection: 'right' }), 1);
+
+    expect(sumTurns(points)).toBeCloseTo(-270);
+  });
+
   test('a turn side adds no loop to a straight line', () => {
     const course = createNumberedCourse([{ x: 5 }, { x: 11 }, { x: 17, y: 9 }]);
 
@@ -87,6 +111,23 @@ describe('barrels and gates', () => {
 
     expect(sumTurns(buildDogPath(course, 1).points)).toBeLessThan(-180);
   });
+
+  test.each([
+    ['barrel', 16, 1],
+    ['barrel', 4, -1],
+    ['table', 16, 1],
+    ['table', 4, -1],
+  ] as const)(
+    'from a hoop round a %s at y = %d and back through that hoop is one loop',
+    (kind, y, expectedSign) => {
+      const course = replaceSequence(
+        createNumberedCourse([{ kind: 'hoop' }, { kind, y }]),
+        [0, 1, 0].map((obstacleIndex) => ({ obstacleIndex })),
+      );
+
+      expect(sumTurns(buildDogPath(course, 1).points) * expectedSign).toBeGreaterThan(270);
+    },
+  );
 
   test('a barrel numbered twice in a row gets one extra full circle', () => {
     const course = createTurnCourse('barrel');
@@ -168,6 +209,18 @@ describe('the ring edge', () => {
     ]);
 
     expect(getBounds(buildDogPath(course, 1).points).maxX).toBeLessThan(40);
+  });
+
+  test('the turn back into a tunnel tightens to stay inside', () => {
+    const course = replaceSequence(createNumberedCourse([{ kind: 'tunnel', x: 35.5 }]), [
+      { obstacleIndex: 0 },
+      { obstacleIndex: 0, position: 'exit' },
+    ]);
+
+    const { minX, maxX } = getBounds(buildDogPath(course, 1).legs[0].points);
+
+    expect(minX).toBeCloseTo(38);
+    expect(maxX).toBeLessThan(40);
   });
 
   test('a gate along the edge is passed on the inside', () => {

@@ -9,9 +9,10 @@ import {
   listDetourRoutes,
   listDirectRoutes,
   listRoutesWithRadii,
-  listTurnaroundRoutes,
   OTHER_WING_RADII,
+  TIGHT_DETOUR,
   TIGHT_RADII,
+  USUAL_DETOUR,
   type RouteEnds,
 } from './routeCandidates';
 import { getShapeCost, getViolationCost, type RouteConstraints } from './routeCost';
@@ -98,24 +99,22 @@ function getMaxLeadLength(from: Passage, to: Passage): number {
 export function findBestRoute(from: Passage, to: Passage, ring: RingSize): Route {
   const constraints = createConstraints(from, to, ring);
   const leadLength = getMaxLeadLength(from, to);
+  const keepOuts = [constraints.startKeepOut, constraints.endKeepOut];
+  const fallbacks: [number, (ends: RouteEnds) => Route[]][] = [
+    [SHORT_LEAD_LENGTH, (ends) => listRoutesWithRadii(ends, TIGHT_RADII)],
+    [leadLength, (ends) => listDetourRoutes(ends, keepOuts, USUAL_DETOUR)],
+    [SHORT_LEAD_LENGTH, (ends) => listDetourRoutes(ends, keepOuts, TIGHT_DETOUR)],
+  ];
 
   const directCandidates = listCandidates(from, to, leadLength, listDirectRoutes);
   let best = { ...directCandidates[0], cost: Infinity };
   best = findCheapest(directCandidates, constraints, best.cost) ?? best;
-  if (isAcceptable(best)) return best.route;
-
-  const tightCandidates = listCandidates(from, to, SHORT_LEAD_LENGTH, (ends) =>
-    listRoutesWithRadii(ends, TIGHT_RADII),
-  );
-  best = findCheapest(tightCandidates, constraints, best.cost) ?? best;
-  if (isAcceptable(best)) return best.route;
-
-  const detourCandidates = listCandidates(from, to, leadLength, (ends) => [
-    ...listTurnaroundRoutes(ends),
-    ...listDetourRoutes(ends, constraints.startKeepOut),
-    ...listDetourRoutes(ends, constraints.endKeepOut),
-  ]);
-  return (findCheapest(detourCandidates, constraints, best.cost) ?? best).route;
+  for (const [maxLeadLength, listRoutes] of fallbacks) {
+    if (isAcceptable(best)) break;
+    const candidates = listCandidates(from, to, maxLeadLength, listRoutes);
+    best = findCheapest(candidates, constraints, best.cost) ?? best;
+  }
+  return best.route;
 }
 
 /** Lists routes without violations that turn another way than `bestRoute`, cheapest first. */

@@ -12,25 +12,24 @@ const getNumberedObstacle = memoizeByFirstArgument(
   (entry: NumberEntry, obstacle: Obstacle): NumberedObstacle => ({ entry, obstacle }),
 );
 
-/** Returns the same cell for as long as the values that determine a passage stay the same. */
-const getPassageCell = memoizeByFirstArgument(
-  ENTRY_CACHE_CAPACITY,
-  (_numberedObstacle: NumberedObstacle, ..._values: number[]): { passage?: Passage } => ({}),
-);
+const latestPassages = new WeakMap<NumberedObstacle, Passage>();
+
+function haveSameShape(first: Passage, second: Passage): boolean {
+  return (
+    first.entry.x === second.entry.x &&
+    first.entry.y === second.entry.y &&
+    first.entry.heading === second.entry.heading &&
+    first.length === second.length &&
+    first.requiredExitTurn === second.requiredExitTurn
+  );
+}
 
 /** A moved neighbour often leaves a passage as it was. Reusing the object spares its other leg. */
 function internPassage(numberedObstacle: NumberedObstacle, passage: Passage): Passage {
-  const { entry, exit, requiredExitTurn } = passage;
-  const cell = getPassageCell(
-    numberedObstacle,
-    entry.x,
-    entry.y,
-    entry.heading,
-    exit.heading,
-    requiredExitTurn,
-  );
-  cell.passage ??= passage;
-  return cell.passage;
+  const latestPassage = latestPassages.get(numberedObstacle);
+  if (latestPassage && haveSameShape(latestPassage, passage)) return latestPassage;
+  latestPassages.set(numberedObstacle, passage);
+  return passage;
 }
 
 const getPassage = memoizeByFirstArgument(

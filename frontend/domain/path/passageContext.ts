@@ -1,12 +1,5 @@
 import type { NumberEntry, Obstacle, Point, RingSize } from '@/domain/course/types';
-import { getAngleDifference } from '@/domain/geometry/angle';
-import {
-  createPose,
-  getDistance,
-  getHeading,
-  movePoint,
-  type Pose,
-} from '@/domain/geometry/vector';
+import { createPose, getDistance, movePoint, type Pose } from '@/domain/geometry/vector';
 import { getCenterLine } from '@/domain/obstacles/centerLine';
 import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 
@@ -20,10 +13,13 @@ export type NumberedObstacle = { entry: NumberEntry; obstacle: Obstacle };
  */
 export type Repetition = 'sameDirection' | 'oppositeDirection' | 'last';
 
+/** A point at a neighbouring obstacle, with the direction of travel there if that is fixed. */
+type AimPoint = Point & { heading?: number };
+
 /** A numbered obstacle with the points from which the dog comes and to which it goes. */
 export type PassageContext = NumberedObstacle & {
-  origin: Point | null;
-  target: Point | null;
+  origin: AimPoint | null;
+  target: AimPoint | null;
   ring: RingSize;
   repetition: Repetition | null;
 };
@@ -43,16 +39,19 @@ function getAimPoint(
   neighbor: NumberedObstacle,
   role: 'previous' | 'next',
   obstacle: Obstacle,
-): Point {
+): AimPoint {
   const { kind } = neighbor.obstacle;
   const { traversal } = OBSTACLE_SPECS[kind];
   const position = traversal === 'oneWay' ? 'entry' : neighbor.entry.position;
   const hasEnds = traversal === 'oneWay' || traversal === 'eitherWay';
-  if (!hasEnds || position === 'center' || getPassageSpec(kind).isCrossed) return neighbor.obstacle;
+  if (!hasEnds || position === 'center') return neighbor.obstacle;
 
   const isEntryEnd = (role === 'next') === (position === 'entry');
   const end = getEndPose(neighbor.obstacle, isEntryEnd ? 'entry' : 'exit');
-  return movePoint(end, end.heading, Math.min(MAX_AIM_OFFSET, getDistance(end, obstacle) / 3));
+  const point = getPassageSpec(kind).isCrossed
+    ? neighbor.obstacle
+    : movePoint(end, end.heading, Math.min(MAX_AIM_OFFSET, getDistance(end, obstacle) / 3));
+  return createPose(point, role === 'next' ? end.heading + 180 : end.heading);
 }
 
 export function createPassageContext(
@@ -81,14 +80,4 @@ export function isPassageReversed({ entry, obstacle, origin, target }: PassageCo
   const entryEnd = getEndPose(obstacle, 'entry');
   const exitEnd = getEndPose(obstacle, 'exit');
   return measureLine(exitEnd, entryEnd) < measureLine(entryEnd, exitEnd);
-}
-
-/** Returns the straight line's heading into the obstacle's centre and its signed turn there. */
-export function getCenterTurn({ obstacle, origin, target }: PassageContext): {
-  heading: number;
-  turn: number;
-} {
-  const outgoingHeading = target && getHeading(obstacle, target);
-  const heading = origin ? getHeading(origin, obstacle) : (outgoingHeading ?? obstacle.rotation);
-  return { heading, turn: getAngleDifference(heading, outgoingHeading ?? heading) };
 }

@@ -3,13 +3,7 @@ import { clamp } from '@/domain/geometry/clamp';
 import { movePoint, type Pose } from '@/domain/geometry/vector';
 
 import type { KeepOut } from './keepOut';
-import {
-  connectCircles,
-  createTurnCircle,
-  type Route,
-  type RouteSegment,
-  type TurnCircle,
-} from './route';
+import { connectCircles, createTurnCircle, type Route, type RouteSegment } from './route';
 import { BOTH_TURN_SIGNS, type TurnSign } from './turnSigns';
 
 export type RouteEnds = { start: Pose; end: Pose };
@@ -38,11 +32,18 @@ const WIDENING_FRACTIONS = [
   { start: 0, end: 1 },
 ];
 
-/** Metres by which a detour passes outside a keep-out area. */
-const DETOUR_MARGIN = 0.55;
+/** The dimensions, in metres, of a route with a third turn. */
+type DetourSize = {
+  turnRadius: number;
+  /** The distance by which the route passes outside a keep-out area. */
+  margin: number;
+};
 
-/** Metres from an obstacle to the centre of the loop in which a dog turns back to it. */
-const TURNAROUND_DISTANCE = 1.8;
+export const USUAL_DETOUR: DetourSize = { turnRadius: WRAP_RADIUS, margin: 0.55 };
+export const TIGHT_DETOUR: DetourSize = { turnRadius: 0.45, margin: 0.1 };
+
+/** The distance, in turn radii, from an obstacle to the centre of the loop that leads back to it. */
+const TURNAROUND_DISTANCE_RATIO = 1.9;
 
 function connectEnds(
   { start, end }: RouteEnds,
@@ -116,30 +117,30 @@ export function listRoutesWithRadii(ends: RouteEnds, radii: number[]): Route[] {
   );
 }
 
-function listRoutesVia(ends: RouteEnds, circles: Omit<TurnCircle, 'turnSign'>[]): Route[] {
-  const { start, end } = ends;
-  const viaCircles = circles.flatMap(({ center, radius }) =>
+/**
+ * Lists routes with a third turn: around a wing tip, the end of a plank or the bend of a tunnel, or
+ * in a loop ahead of the start, as for one jump taken in both directions.
+ */
+export function listDetourRoutes(
+  { start, end }: RouteEnds,
+  keepOuts: KeepOut[],
+  { turnRadius, margin }: DetourSize,
+): Route[] {
+  const turnaroundCircle = {
+    center: movePoint(start, start.heading, TURNAROUND_DISTANCE_RATIO * turnRadius),
+    radius: turnRadius,
+  };
+  const obstacleCircles = keepOuts.flatMap(({ axis, radius }) =>
+    axis.map((center) => ({ center, radius: radius + margin })),
+  );
+  const viaCircles = [turnaroundCircle, ...obstacleCircles].flatMap(({ center, radius }) =>
     BOTH_TURN_SIGNS.map((turnSign) => ({ center, radius, turnSign })),
   );
   return collectRoutes((startSign, endSign) => {
-    const startCircle = createTurnCircle(start, startSign, WRAP_RADIUS);
-    const endCircle = createTurnCircle(end, endSign, WRAP_RADIUS);
+    const startCircle = createTurnCircle(start, startSign, turnRadius);
+    const endCircle = createTurnCircle(end, endSign, turnRadius);
     return viaCircles.map((viaCircle) =>
       connectCircles(start.heading, [startCircle, viaCircle, endCircle], end.heading),
     );
   });
-}
-
-/** Lists routes with a third turn around a wing tip, the end of a plank or the bend of a tunnel. */
-export function listDetourRoutes(ends: RouteEnds, { axis, radius }: KeepOut): Route[] {
-  return listRoutesVia(
-    ends,
-    axis.map((center) => ({ center, radius: radius + DETOUR_MARGIN })),
-  );
-}
-
-/** Lists routes that run out, turn in a loop and come back, as for one jump taken in both directions. */
-export function listTurnaroundRoutes(ends: RouteEnds): Route[] {
-  const center = movePoint(ends.start, ends.start.heading, TURNAROUND_DISTANCE);
-  return listRoutesVia(ends, [{ center, radius: WRAP_RADIUS }]);
 }
