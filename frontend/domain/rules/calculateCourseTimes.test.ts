@@ -31,6 +31,19 @@ test('the rule set decides the maximum time before the course type', () => {
   expect(calculateCourseTimes(course, 1).maximumSeconds).toBe(10);
 });
 
+test('100 ft at 10 ft/s has a standard time of 10 s', () => {
+  const course = createNumberedCourse([{ x: 5 }, { x: 35.48 }], { units: 'ft' });
+
+  expect(calculateCourseTimes(overrideRules(course, { speed: 3.048 }), 1).standardSeconds).toBe(10);
+});
+
+test('the maximum time is never below the standard time', () => {
+  expect(calculateCourseTimes(overrideRules(thirtyMetreCourse, { speed: 2 }), 1)).toEqual({
+    standardSeconds: 15,
+    maximumSeconds: 15,
+  });
+});
+
 test('a set with no path has no times', () => {
   const course = overrideRules(createNumberedCourse([{}]), { speed: 3 });
 

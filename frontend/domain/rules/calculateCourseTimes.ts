@@ -1,6 +1,6 @@
-import type { Course } from '@/domain/course/types';
+import type { Course, Units } from '@/domain/course/types';
 import { buildDogPath } from '@/domain/path/buildDogPath';
-import { roundDistance } from '@/domain/units/conversion';
+import { convertFromMetres, roundDistance } from '@/domain/units/conversion';
 
 import { RULE_SETS } from './ruleSets';
 
@@ -14,27 +14,32 @@ const HOOPERS_MAXIMUM_SECONDS = 180;
 /** Keeps floating-point error from rounding an exact number of seconds up. */
 const ROUNDING_EPSILON = 1e-9;
 
-function calculateSeconds(length: number, speed: number): number {
-  return Math.ceil(length / speed - ROUNDING_EPSILON);
+/** Converts a speed in metres per second to `units` per second, to the two decimals that are shown. */
+function roundSpeed(speed: number, units: Units): number {
+  return Number(convertFromMetres(speed, units).toFixed(2));
 }
 
-/** Returns the speed in metres per second that gives the maximum time, or null if that is fixed. */
-export function getMaximumTimeSpeed(course: Course): number | null {
-  return MAXIMUM_TIME_SPEEDS[RULE_SETS[course.rules.ruleSet].courseType ?? course.type];
+/**
+ * Returns the speed in metres per second that gives the maximum time, or null if that is fixed. It
+ * never exceeds the judge's speed, so the maximum time is at least the standard time.
+ */
+export function getMaximumTimeSpeed({ rules, type }: Course): number | null {
+  const usualSpeed = MAXIMUM_TIME_SPEEDS[RULE_SETS[rules.ruleSet].courseType ?? type];
+  return usualSpeed === null ? null : Math.min(usualSpeed, rules.speed ?? usualSpeed);
 }
 
-/** Divides the path length, to 0.1 m, by a speed and rounds up, as a judge would. */
+/** Divides the path length by a speed, both as shown in the course's units, and rounds up. */
 export function calculateCourseTimes(course: Course, setNo: number): CourseTimes {
-  const length = roundDistance(buildDogPath(course, setNo).totalLength, 'm');
+  const { rules, units } = course;
+  const length = roundDistance(buildDogPath(course, setNo).totalLength, units);
   if (length === 0) return { standardSeconds: null, maximumSeconds: null };
 
-  const { speed } = course.rules;
+  const calculateSeconds = (speed: number): number =>
+    Math.ceil(length / roundSpeed(speed, units) - ROUNDING_EPSILON);
   const maximumTimeSpeed = getMaximumTimeSpeed(course);
   return {
-    standardSeconds: speed === null ? null : calculateSeconds(length, speed),
+    standardSeconds: rules.speed === null ? null : calculateSeconds(rules.speed),
     maximumSeconds:
-      maximumTimeSpeed === null
-        ? HOOPERS_MAXIMUM_SECONDS
-        : calculateSeconds(length, maximumTimeSpeed),
+      maximumTimeSpeed === null ? HOOPERS_MAXIMUM_SECONDS : calculateSeconds(maximumTimeSpeed),
   };
 }

@@ -10,6 +10,7 @@ export type CheckContext = {
   ruleSet: RuleSet;
   passages: Passage[];
   dogPath: DogPath;
+  isManualPath: boolean;
 };
 
 /** Creates a finding that highlights the obstacles of `passages`. */

@@ -2,19 +2,13 @@ import { getAngleDifference } from '@/domain/geometry/angle';
 import { getPoseAtDistance } from '@/domain/geometry/polyline';
 import { getHeading } from '@/domain/geometry/vector';
 import { findObstructions } from '@/domain/path/findObstructions';
-import type { Passage } from '@/domain/path/types';
+import { getAxisHeading } from '@/domain/path/getAxisHeading';
 
 import { createFinding, type CheckContext } from './checkContext';
 import type { Finding } from './types';
 
 /** Metres of path before an obstacle over which its approach angle is measured. */
 const APPROACH_LENGTH = 5;
-
-/** Returns the obstacle's axis in the direction of travel, without the dog's lean. */
-function getAxisHeading({ obstacle, entry }: Passage): number {
-  const isReversed = Math.abs(getAngleDifference(obstacle.rotation, entry.heading)) > 90;
-  return obstacle.rotation + (isReversed ? 180 : 0);
-}
 
 export function checkStraightApproaches({ ruleSet, passages, dogPath }: CheckContext): Finding[] {
   if (!ruleSet.straightApproach) return [];
@@ -24,7 +18,8 @@ export function checkStraightApproaches({ ruleSet, passages, dogPath }: CheckCon
     if (!kinds.includes(to.obstacle.kind)) return [];
     const approachStart = getPoseAtDistance(leg.points, leg.length - APPROACH_LENGTH);
     const approachHeading = getHeading(approachStart, to.entry);
-    const angle = Math.round(Math.abs(getAngleDifference(approachHeading, getAxisHeading(to))));
+    const axisHeading = getAxisHeading(to, 'entry');
+    const angle = Math.round(Math.abs(getAngleDifference(approachHeading, axisHeading)));
     if (angle <= maxAngle) return [];
     return createFinding('angledApproach', [to], {
       legFromNumbers: [leg.fromNumber],

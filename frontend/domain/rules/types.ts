@@ -26,7 +26,9 @@ export type FindingCode =
   | 'centersTooClose'
   | 'centersTooFar'
   | 'angledApproach'
-  | 'legObstructed';
+  | 'legObstructed'
+  | 'manualPathMissesObstacle'
+  | 'manualPathOverrunsNumbers';
 
 /** One piece of advice about a course. Which optional fields it has depends on `code`. */
 export type Finding = {
