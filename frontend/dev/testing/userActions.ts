@@ -11,3 +11,22 @@ export async function fillField(label: string, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();
 }
+
+export async function signIn({
+  email,
+  password,
+}: {
+  email: string;
+  password: string;
+}): Promise<void> {
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressControl('Sign in');
+}
+
+/** Starts on the course list. */
+export async function signOut(): Promise<void> {
+  await pressControl('Settings');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
+}

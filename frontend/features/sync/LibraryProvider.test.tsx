@@ -10,7 +10,7 @@ import {
 } from '@/dev/testing/courseFixtures';
 import { flushUpdates, renderApp } from '@/dev/testing/renderApp';
 import { renderEditor } from '@/dev/testing/renderEditor';
-import { fillField, pressControl } from '@/dev/testing/userActions';
+import { fillField, pressControl, signIn, signOut } from '@/dev/testing/userActions';
 
 const COURSE = createNumberedCourse([{ x: 10 }, { x: 17 }]);
 const OTHER_CREDENTIALS = { email: 'trainer@example.com', password: 'other-password' };
@@ -26,18 +26,6 @@ async function renderWithPendingEdit(): ReturnType<typeof renderApp> {
   await pressControl('Save');
   screen.unmount();
   return renderApp({ server, services });
-}
-
-async function signIn({ email, password }: typeof TEST_CREDENTIALS): Promise<void> {
-  await fillField('Email', email);
-  await fillField('Password', password);
-  await pressControl('Sign in');
-}
-
-async function signOut(): Promise<void> {
-  await pressControl('Settings');
-  await pressControl('Sign out');
-  await pressControl('Yes, sign out');
 }
 
 test('acceptance check 9: an offline edit changes from pending to synced and reaches a second device', async () => {

@@ -123,7 +123,9 @@ test('picking two courses opens Compare from the first to the second', async () 
   await pressControl(/Tuesday wraps/, 'checkbox');
   await pressControl(/Winter final/, 'checkbox');
 
-  expect(await screen.findByText('From Tuesday wraps to Winter final')).toBeVisible();
+  expect(
+    await screen.findByRole('heading', { name: 'From Tuesday wraps to Winter final' }),
+  ).toBeVisible();
 });
 
 test('an empty list opens an example course in the editor', async () => {

@@ -55,10 +55,24 @@ test('saving in a library of 2,000 courses writes one key', async () => {
   expect(setItems.mock.calls).toEqual([[[[COURSE_KEY, expect.any(String)]]]]);
 });
 
-test('a deleted course can be restored', () => {
+test('adding a course never replaces one with the same id', async () => {
   store.saveCourse(COURSE);
+
+  await store.addCourses([{ ...COURSE, title: 'Imported' }]);
+
+  expect(store.getRecords()).toMatchObject([{ course: { title: 'Spring Cup' } }]);
+});
+
+test('deleting a course keeps its record and sets deletedAt', () => {
+  store.saveCourse(COURSE);
+
   store.deleteCourse(COURSE.id);
+
   expect(store.getRecord(COURSE.id)?.course.deletedAt).toEqual(expect.any(String));
+});
+
+test('a deleted course can be restored', () => {
+  store.saveCourse({ ...COURSE, deletedAt: '2027-04-17T10:00:00.000Z' });
 
   store.restoreCourse(COURSE.id);
 

@@ -91,7 +91,7 @@ export class CourseStore {
 
   /**
    * Adds courses batch by batch, each only once it is stored. If storage fails, it rejects with a
-   * StorageWriteError and earlier batches stay. A course whose id exists is saved as an edit.
+   * StorageWriteError and earlier batches stay. A course whose id exists is skipped.
    */
   addCourses = async (
     courses: Course[],
@@ -100,14 +100,11 @@ export class CourseStore {
     const now = new Date().toISOString();
     let addedCount = 0;
     for (const batch of splitIntoBatches(courses, ADD_BATCH_SIZE)) {
-      const records: CourseRecord[] = [];
-      for (const course of batch) {
-        if (this.recordsById.has(course.id)) this.saveCourse(course);
-        else
-          records.push(
-            createRecord({ ...course, editedAt: course.editedAt ?? now }, this.createId()),
-          );
-      }
+      const records = batch
+        .filter((course) => !this.recordsById.has(course.id))
+        .map((course) =>
+          createRecord({ ...course, editedAt: course.editedAt ?? now }, this.createId()),
+        );
       await this.writeQueue.enqueueTask(() => this.recordStorage.writeRecords(records));
       this.publishRecords(records, { isEdit: true });
       addedCount += batch.length;

@@ -14,6 +14,8 @@ export type CourseRecord = {
   revisionId: string;
   /** The server's version from which `course` derives. Null before the first upload. */
   base: Pick<ServerCourse, 'version' | 'revisionId' | 'updatedAt'> | null;
+  /** The latest revisions that `course` is known to supersede, oldest first. */
+  ancestorRevisionIds: string[];
   /** Revisions that were sent without a response. The server may hold any of them. */
   unacknowledgedRevisionIds: string[];
   /** The other version, while `syncState` is 'conflict'. */
@@ -30,6 +32,7 @@ export function createRecord(course: Course, revisionId: string): CourseRecord {
     syncState: 'pending',
     revisionId,
     base: null,
+    ancestorRevisionIds: [],
     unacknowledgedRevisionIds: [],
     serverCourse: null,
     refusal: null,

@@ -16,6 +16,7 @@ function hasRecordStructure({ course, ...record }: CourseRecord): boolean {
     course.judge,
   ];
   const lists = [
+    record.ancestorRevisionIds,
     record.unacknowledgedRevisionIds,
     course.obstacles,
     course.numberSets,

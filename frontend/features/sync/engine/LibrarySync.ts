@@ -95,6 +95,8 @@ export class LibrarySync {
       }),
     ];
     this.syncEverything = syncEverything;
+    // An expired sign-in leaves its last error behind.
+    this.status.setState({ error: null });
     reconnect();
 
     return () => {

@@ -14,7 +14,25 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
+function createCourses(length: number): Course[] {
+  return Array.from({ length }, (_, index) => ({ ...SYNCED_COURSE, id: createFixtureId(index) }));
+}
+
 describe('push', () => {
+  test('an edit made during a long upload is sent with the next batch', async () => {
+    const deliverResponse = fixture.network.delayNextResponse('PUT');
+    await fixture.library.store.addCourses(createCourses(50));
+    await jest.advanceTimersByTimeAsync(1000);
+
+    fixture.editLocally({ title: 'Final' });
+    deliverResponse();
+    await jest.advanceTimersByTimeAsync(0);
+
+    const titles = fixture.getServerCourses().map(({ title }) => title);
+    expect(titles).toHaveLength(51);
+    expect(titles.indexOf('Final')).toBe(5);
+  });
+
   test('an uploaded course keeps its object identity', async () => {
     const savedCourse = fixture.editLocally({ title: 'Final' });
 
@@ -77,10 +95,17 @@ describe('push', () => {
     expect(fixture.getRecord(createFixtureId(2)).syncState).toBe('synced');
   });
 
-  test('a refused course is not sent again until it is edited', async () => {
+  test('a refused course is not sent again by itself', async () => {
     fixture.editLocally({ title: 'a'.repeat(81) });
+
     await jest.advanceTimersByTimeAsync(300_000);
+
     expect(fixture.network.listRequests('PUT')).toHaveLength(1);
+  });
+
+  test('a refused course is sent again after an edit', async () => {
+    fixture.editLocally({ title: 'a'.repeat(81) });
+    await fixture.syncNow();
 
     fixture.editLocally({ title: 'Short' });
     await jest.advanceTimersByTimeAsync(1000);
@@ -88,8 +113,8 @@ describe('push', () => {
     expect(fixture.getRecord()).toMatchObject({ syncState: 'synced', refusal: null });
   });
 
-  test('a 500 for one course does not prevent the pull', async () => {
-    fixture.network.respondOnce('PUT', 500);
+  test.each([400, 403, 500])('a %i for one course does not prevent the pull', async (status) => {
+    fixture.network.respondOnce('PUT', status);
     fixture.editLocally({ title: 'Mine' });
 
     await fixture.editRemotely({ id: createFixtureId(2) });
@@ -119,21 +144,13 @@ describe('push', () => {
 });
 
 describe('pull', () => {
-  function seedCourses(length: number): void {
-    const courses = Array.from({ length }, (_, index) => ({
-      ...SYNCED_COURSE,
-      id: createFixtureId(index),
-    }));
-    fixture.server.seedCourses(fixture.userId, courses);
-  }
-
   test('a large pull reports its progress after each page', async () => {
     const completedCounts = new Set<number | undefined>();
     fixture.library.sync.status.subscribe(({ progress }) =>
       completedCounts.add(progress?.completedCount),
     );
 
-    seedCourses(250);
+    fixture.server.seedCourses(fixture.userId, createCourses(250));
     await fixture.syncNow();
 
     expect([...completedCounts]).toEqual([undefined, 100, 200]);
@@ -156,54 +173,20 @@ describe('pull', () => {
     expect(lastRequest?.params.since).toBe(fixture.getServerCourses()[0].updatedAt);
   });
 
-  test('the stored cursor does not pass a course whose write failed', async () => {
+  test.each<[string, () => Promise<void>]>([
+    ['failed', () => Promise.reject(new Error('storage is full'))],
+    ['was interrupted', () => new Promise(() => undefined)],
+  ])('the stored cursor does not pass a course whose write %s', async (_name, writeCourses) => {
     const { storage } = fixture.services;
     const { setItems } = storage;
     storage.setItems = (entries) =>
-      entries[0][0].includes('/course/') ? Promise.reject(new Error('full')) : setItems(entries);
+      entries[0][0].includes('/course/') ? writeCourses() : setItems(entries);
     await fixture.editRemotely({ title: 'Theirs' });
+    fixture.library.stop();
+    storage.setItems = setItems;
 
-    await fixture.restartApp();
+    await fixture.startApp();
 
     expect(fixture.getRecord().course.title).toBe('Theirs');
-  });
-});
-
-describe('a restored backup', () => {
-  let restoreBackup: () => void;
-
-  beforeEach(async () => {
-    restoreBackup = fixture.server.createBackup(fixture.userId);
-    fixture.editLocally({ title: 'Edited after the backup' });
-    fixture.editLocally({ id: createFixtureId(2), title: 'Created after the backup' });
-    await fixture.syncNow();
-  });
-
-  test('gets the newer work again, without a conflict', async () => {
-    restoreBackup();
-
-    await fixture.syncNow();
-    await jest.advanceTimersByTimeAsync(2000);
-
-    expect(
-      fixture
-        .getServerCourses()
-        .map(({ title }) => title)
-        .sort(),
-    ).toEqual(['Created after the backup', 'Edited after the backup']);
-    expect(fixture.getRecord().syncState).toBe('synced');
-  });
-
-  test('causes a conflict if another device has reused the version number', async () => {
-    restoreBackup();
-
-    await fixture.editRemotely({ title: 'Edited after the restore' });
-    await jest.advanceTimersByTimeAsync(2000);
-
-    expect(fixture.getRecord()).toMatchObject({
-      syncState: 'conflict',
-      course: { title: 'Edited after the backup' },
-      serverCourse: { title: 'Edited after the restore', version: 2 },
-    });
   });
 });

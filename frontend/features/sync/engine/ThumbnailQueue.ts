@@ -6,6 +6,8 @@ import type { CourseRecord } from '@/features/courses/store/courseRecord';
 import type { CourseStore } from '@/features/courses/store/CourseStore';
 import type { Unsubscribe } from '@/platform/services';
 
+import { findLastEditedRecord } from './findLastEditedRecord';
+
 const CAPTURE_DELAY_MS = 500;
 /** A capture occupies the UI thread, so a long queue, as after an import, drains slowly. */
 const BACKLOG_CAPTURE_DELAY_MS = 10_000;
@@ -15,12 +17,6 @@ export type CaptureThumbnail = (course: Course) => Promise<Uint8Array>;
 
 function needsThumbnail(record: CourseRecord): boolean {
   return record.isThumbnailStale && record.syncState === 'synced' && !record.course.deletedAt;
-}
-
-function findLastEdited(records: CourseRecord[]): CourseRecord {
-  return records.reduce((last, record) =>
-    (record.course.editedAt ?? '') > (last.course.editedAt ?? '') ? record : last,
-  );
 }
 
 /** Captures and uploads stale thumbnails, one at a time and apart from the sync of courses. */
@@ -88,8 +84,8 @@ export class ThumbnailQueue {
   private findNextRecord(): CourseRecord | undefined {
     const records = this.listQueuedRecords();
     const priorityRecord = records.find(({ course }) => course.id === this.priorityCourseId);
-    if (priorityRecord || this.pauseCount > 0 || records.length === 0) return priorityRecord;
-    return findLastEdited(records);
+    if (priorityRecord || this.pauseCount > 0) return priorityRecord;
+    return findLastEditedRecord(records);
   }
 
   private async uploadNextThumbnail(): Promise<void> {

@@ -4,14 +4,16 @@ import type { ApiClient } from '@/api/createApiClient';
 import type { Schemas, ServerCourse } from '@/api/types';
 import type { CourseRecord } from '@/features/courses/store/courseRecord';
 import type { CourseStore } from '@/features/courses/store/CourseStore';
-import { splitIntoBatches } from '@/features/courses/store/splitIntoBatches';
 
+import { findLastEditedRecord } from './findLastEditedRecord';
 import { acknowledgeRevision, reconcileVersions } from './recordTransitions';
 
 /** Android runs five requests per host at once, and a queued request uses up its timeout. */
 const PARALLEL_REQUEST_COUNT = 5;
 /** The server's limit for `unacknowledgedRevisionIds`. */
 export const MAX_UNACKNOWLEDGED_REVISIONS = 1000;
+/** One course's content can cause these, in the server or in a firewall in front of it. */
+const COURSE_SPECIFIC_STATUSES = [400, 403, 500];
 
 export function needsUpload(record: CourseRecord): boolean {
   return record.syncState === 'pending' && record.refusal === null;
@@ -58,12 +60,9 @@ function applyResult(
 async function pushBatch(
   client: ApiClient,
   store: CourseStore,
-  courseIds: string[],
+  records: CourseRecord[],
 ): Promise<unknown[]> {
-  const sentRecords = courseIds
-    .flatMap((courseId) => store.getRecord(courseId) ?? [])
-    .filter(needsUpload)
-    .map(markUnacknowledged);
+  const sentRecords = records.map(markUnacknowledged);
   store.putRecords(sentRecords);
   // If this write fails, the upload still goes ahead: the server is then the only safe copy.
   await store.waitForWrites();
@@ -79,28 +78,47 @@ async function pushBatch(
   );
 }
 
+/** The last edited course goes first, so that an edit does not wait for a long upload to end. */
+function selectBatch(
+  store: CourseStore,
+  remainingIds: Set<string>,
+  sentRevisionIds: Set<string>,
+): CourseRecord[] {
+  const unsentRecords = store
+    .getRecords()
+    .filter((record) => needsUpload(record) && !sentRevisionIds.has(record.revisionId));
+  const remainingRecords = unsentRecords.filter(({ course }) => remainingIds.has(course.id));
+  const lastEditedRecord = findLastEditedRecord(unsentRecords);
+  if (!lastEditedRecord || remainingRecords.length === 0) return [];
+  const otherRecords = remainingRecords.filter((record) => record !== lastEditedRecord);
+  return [lastEditedRecord, ...otherRecords.slice(0, PARALLEL_REQUEST_COUNT - 1)];
+}
+
 /**
- * Uploads every pending course. A 500 may be specific to one course, so the others are still sent
- * and the function resolves with those errors. It rejects at once on any other failure.
+ * Uploads every course that is pending at the call. After one of COURSE_SPECIFIC_STATUSES the others
+ * are still sent, and the function resolves with those errors. It rejects on any other failure.
  */
 export async function pushCourses(
   client: ApiClient,
   store: CourseStore,
   onProgress: (completedCount: number, totalCount: number) => void,
 ): Promise<unknown[]> {
-  const courseIds = store
-    .getRecords()
-    .filter(needsUpload)
-    .map((record) => record.course.id);
+  const pendingRecords = store.getRecords().filter(needsUpload);
+  const remainingIds = new Set(pendingRecords.map((record) => record.course.id));
+  const sentRevisionIds = new Set<string>();
   const serverErrors: unknown[] = [];
-  let completedCount = 0;
-  for (const batch of splitIntoBatches(courseIds, PARALLEL_REQUEST_COUNT)) {
-    onProgress(completedCount, courseIds.length);
+  let batch = selectBatch(store, remainingIds, sentRevisionIds);
+  while (batch.length > 0) {
+    onProgress(pendingRecords.length - remainingIds.size, pendingRecords.length);
     for (const error of await pushBatch(client, store, batch)) {
-      if (!hasStatus(error, 500)) throw error;
+      if (!hasStatus(error, ...COURSE_SPECIFIC_STATUSES)) throw error;
       serverErrors.push(error);
     }
-    completedCount += batch.length;
+    for (const { course, revisionId } of batch) {
+      remainingIds.delete(course.id);
+      sentRevisionIds.add(revisionId);
+    }
+    batch = selectBatch(store, remainingIds, sentRevisionIds);
   }
   return serverErrors;
 }

@@ -4,10 +4,23 @@ import type { ServerCourse } from '@/api/types';
 import type { Course } from '@/domain/course/types';
 import { createRecord, type CourseRecord } from '@/features/courses/store/courseRecord';
 
+/** Bounds a record's size. A backup that is more uploads old than this causes a conflict. */
+const MAX_ANCESTOR_COUNT = 200;
+
 /** Removes the sync fields and keeps all others, including any that this app does not know. */
 export function extractCourse(serverCourse: ServerCourse): Course {
   const { ownerId, version, updatedAt, revisionId, ...course } = serverCourse;
   return course;
+}
+
+/** Returns the `ancestorRevisionIds` of the record that follows `record`. */
+function listAncestorRevisionIds(record: CourseRecord): string[] {
+  const revisionIds = new Set([
+    ...record.ancestorRevisionIds,
+    ...(record.base ? [record.base.revisionId] : []),
+    ...record.unacknowledgedRevisionIds,
+  ]);
+  return [...revisionIds].slice(-MAX_ANCESTOR_COUNT);
 }
 
 /** Makes `serverCourse` the version that the next upload of `record` replaces. */
@@ -17,6 +30,7 @@ export function rebaseRecord(record: CourseRecord, serverCourse: ServerCourse): 
     ...record,
     syncState: revisionId === record.revisionId ? 'synced' : 'pending',
     base: { version, revisionId, updatedAt },
+    ancestorRevisionIds: listAncestorRevisionIds(record),
     unacknowledgedRevisionIds: [],
     serverCourse: null,
   };
@@ -47,25 +61,19 @@ function hasSameContent(course: Course, otherCourse: Course): boolean {
 }
 
 /**
- * True if the server went back to an ancestor of the record's base, as a restored backup does.
- * Both timestamps come from the server's clock. A write after the restore has a later one.
- */
-function isOlderThanBase(serverCourse: ServerCourse, { base }: CourseRecord): boolean {
-  return (
-    base !== null && serverCourse.version < base.version && serverCourse.updatedAt < base.updatedAt
-  );
-}
-
-/**
- * Returns the records to store when the server holds a version from which `record` does not
- * derive. It is a conflict only if the user has something to choose.
+ * Returns the records to store when the server holds a version other than the base of
+ * `record`. It is a conflict only if the user has something to choose.
  */
 export function reconcileVersions(
   record: CourseRecord,
   serverCourse: ServerCourse,
   createId: () => string,
 ): CourseRecord[] {
-  if (isOlderThanBase(serverCourse, record)) return [rebaseRecord(record, serverCourse)];
+  // A restored backup holds an ancestor. Versions and timestamps cannot show that, because each
+  // restore starts another branch of the course's history.
+  if (record.ancestorRevisionIds.includes(serverCourse.revisionId)) {
+    return [rebaseRecord(record, serverCourse)];
+  }
 
   const serverRecord = createSyncedRecord(serverCourse);
   const isDeletedHere = record.course.deletedAt !== null;
@@ -92,7 +100,9 @@ export function applyPulledCourse(
 
   const isCurrentRevision = serverCourse.revisionId === record.revisionId;
   if (record.syncState === 'synced') {
-    return isCurrentRevision ? [] : [createSyncedRecord(serverCourse)];
+    if (isCurrentRevision) return [];
+    const ancestorRevisionIds = listAncestorRevisionIds(record);
+    return [{ ...createSyncedRecord(serverCourse), ancestorRevisionIds }];
   }
   if (isCurrentRevision || record.unacknowledgedRevisionIds.includes(serverCourse.revisionId)) {
     return [acknowledgeRevision(record, serverCourse)];
