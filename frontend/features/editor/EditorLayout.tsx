@@ -84,15 +84,12 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surfaceMuted,
     borderRadius: RADII.control + 2,
   },
-  // The side borders lie outside the screen, so that only the top edge and its corners show.
   bottomToolbar: {
-    marginHorizontal: -SIZES.borderWidth,
     paddingTop: 6,
     paddingBottom: SPACING.xs,
     overflow: 'hidden',
     borderColor: COLORS.primary,
-    borderWidth: SIZES.borderWidth,
-    borderBottomWidth: 0,
+    borderTopWidth: SIZES.borderWidth,
     borderTopLeftRadius: RADII.dialog,
     borderTopRightRadius: RADII.dialog,
   },

@@ -57,5 +57,5 @@ export default function PoseFields({ obstacle }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   field: { flex: 1 },
-  rotationField: { flex: 1.3 },
+  rotationField: { flex: 1.15 },
 });
