@@ -1,7 +1,9 @@
 import { createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { overrideObstacle, replaceSequence } from '@/dev/testing/courseOverrides';
+import { sumTurns } from '@/dev/testing/pathGeometry';
 import type { Course, Point } from '@/domain/course/types';
 import { EditRefusedError } from '@/domain/editing/EditRefusedError';
+import { isPointInPolygon } from '@/domain/geometry/polygon';
 import { getDistanceToPolyline } from '@/domain/geometry/polyline';
 import { getDistance } from '@/domain/geometry/vector';
 
@@ -126,6 +128,26 @@ test('an appended number extends a manual path and keeps its points', () => {
   const course = extendManualDogPath(addManualPath(straightCourse, storedPoints), 1);
 
   expect(getDogPathControlPoints(course, 1)).toEqual([...storedPoints, { x: 17, y: 10 }]);
+});
+
+test.each([
+  ['left', 14],
+  ['right', 6],
+])('an extension to the %s goes round the barrel at which a manual path ended', (_side, y) => {
+  const course = createNumberedCourse([
+    { kind: 'hoop', x: 5 },
+    { kind: 'barrel', x: 12 },
+    { kind: 'hoop', x: 5, y, rotation: 180 },
+  ]);
+  const storedPoints = [
+    { x: 5, y: 10 },
+    { x: 12, y: 9 },
+  ];
+
+  const { points } = buildDogPath(extendManualDogPath(addManualPath(course, storedPoints), 1), 1);
+
+  expect(isPointInPolygon({ x: 12, y: 10 }, points)).toBe(true);
+  expect(Math.abs(sumTurns(points))).toBeLessThan(220);
 });
 
 test('a manual path that already reaches the appended number is not extended', () => {

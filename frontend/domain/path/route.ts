@@ -12,7 +12,7 @@ export type RouteSegment = { length: number; sweep: number };
 /** Segments that follow each other without a change of heading between them. */
 export type Route = RouteSegment[];
 
-export type TurnCircle = { center: Point; radius: number; turnSign: TurnSign };
+type TurnCircle = { center: Point; radius: number; turnSign: TurnSign };
 
 /** Degrees. Keeps rounding error from turning a straight line into a full circle. */
 const SWEEP_EPSILON = 1e-6;
