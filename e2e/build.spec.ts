@@ -5,13 +5,14 @@ import { locatePoint } from './support/canvas';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/signIn';
 
+const course = createNumberedCourse(
+  Array.from({ length: 30 }, (_, index) => ({
+    x: 5 + (index % 6) * 6,
+    y: 4 + Math.floor(index / 6) * 4,
+  })),
+);
+
 test('clicking the map in Build mode scrolls to the whole open row', async ({ page, account }) => {
-  const course = createNumberedCourse(
-    Array.from({ length: 30 }, (_, index) => ({
-      x: 5 + (index % 6) * 6,
-      y: 4 + Math.floor(index / 6) * 4,
-    })),
-  );
   await seedCourse(account, course);
   await signIn(page, account);
   await page.goto(`/course/${course.id}/build`);
@@ -21,6 +22,19 @@ test('clicking the map in Build mode scrolls to the whole open row', async ({ pa
 
   await expect(page.getByRole('button', { name: /^27 Jump/, expanded: true })).toBeInViewport();
   await expect(page.getByText('Along the dog’s path')).toBeInViewport();
+});
+
+test('Tab visits the rows of Build mode in order', async ({ page, account }) => {
+  await seedCourse(account, course);
+  await signIn(page, account);
+  await page.goto(`/course/${course.id}/build`);
+  await page.getByRole('button', { name: /^1 Jump/ }).focus();
+
+  for (let number = 2; number <= 30; number++) {
+    await page.keyboard.press('Tab');
+
+    await expect(page.getByRole('button', { name: new RegExp(`^${number} Jump`) })).toBeFocused();
+  }
 });
 
 test('a changeover step ticked offline is still ticked after a reload', async ({

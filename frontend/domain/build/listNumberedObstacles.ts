@@ -2,6 +2,7 @@ import { getEntries } from '@/domain/course/getEntries';
 import type { Course, EntryPosition, Obstacle } from '@/domain/course/types';
 import { getDistance } from '@/domain/geometry/vector';
 import { buildDogPath } from '@/domain/path/buildDogPath';
+import { getPassages } from '@/domain/path/getPassages';
 
 export type NumberedObstacle = {
   number: number;
@@ -13,20 +14,20 @@ export type NumberedObstacle = {
 
 /** Returns one element per number of set `setNo`, so a repeated obstacle appears more than once. */
 export function listNumberedObstacles(course: Course, setNo: number): NumberedObstacle[] {
-  const obstaclesById = new Map(course.obstacles.map((obstacle) => [obstacle.id, obstacle]));
-  const { legs } = buildDogPath(course, setNo);
   const entries = getEntries(course, setNo);
+  const passages = getPassages(course, setNo);
+  const { legs } = buildDogPath(course, setNo);
 
-  return entries.flatMap(({ number, obstacleId, position }, index) => {
-    const obstacle = obstaclesById.get(obstacleId);
-    if (!obstacle) return [];
-    const previousObstacle = obstaclesById.get(entries[index - 1]?.obstacleId);
-    const leg = previousObstacle
-      ? {
-          centerDistance: getDistance(previousObstacle, obstacle),
-          pathLength: legs[index - 1].length,
-        }
-      : null;
-    return [{ number, obstacle, position, leg }];
-  });
+  return passages.map(({ number, obstacle }, index) => ({
+    number,
+    obstacle,
+    position: entries[number - 1].position,
+    leg:
+      index === 0
+        ? null
+        : {
+            centerDistance: getDistance(passages[index - 1].obstacle, obstacle),
+            pathLength: legs[index - 1].length,
+          },
+  }));
 }

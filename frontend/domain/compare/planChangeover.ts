@@ -82,7 +82,8 @@ function compareSteps(firstStep: ChangeoverStep, secondStep: ChangeoverStep): nu
 /**
  * Plans the least carrying that turns `sourceCourse` into `targetCourse`, heavy equipment first.
  * Ids are ignored: obstacles of the same kind and length are paired for the least total distance,
- * then the fewest moves, then the fewest turns and bends. A shift of 0.1 m or less is no move.
+ * then the fewest moves, then the fewest turns and bends on the spot. A shift of 0.1 m or less is
+ * no move and adds nothing to `totalMoveDistance`.
  */
 export function planChangeover(
   sourceCourse: Pick<Course, 'obstacles'>,

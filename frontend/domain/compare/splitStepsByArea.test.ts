@@ -37,6 +37,20 @@ test('two people each take one end of the ring, in the order of the plan', () =>
   ]);
 });
 
+test('steps along a short side are split across that side', () => {
+  const steps = createSteps([
+    { x: 2, y: 2 },
+    { x: 2, y: 22 },
+    { x: 3, y: 6 },
+    { x: 3, y: 18 },
+  ]);
+
+  expect(splitStepsByArea(steps, RING_SIZE, 2).map(({ bounds }) => bounds)).toEqual([
+    { minX: 0, minY: 0, maxX: 40, maxY: 12 },
+    { minX: 0, minY: 12, maxX: 40, maxY: 24 },
+  ]);
+});
+
 test('two steps for six people give two areas', () => {
   expect(splitStepsByArea(createSteps([{ x: 5 }, { x: 30 }]), RING_SIZE, 6)).toHaveLength(2);
 });

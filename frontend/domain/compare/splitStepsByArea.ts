@@ -1,5 +1,5 @@
 import type { RingSize } from '@/domain/course/types';
-import type { Bounds } from '@/domain/geometry/bounds';
+import { getBounds, type Bounds } from '@/domain/geometry/bounds';
 
 import { getLatestObstacle } from './obstaclePairing';
 import type { ChangeoverStep } from './planChangeover';
@@ -9,9 +9,10 @@ export const MAX_PERSON_COUNT = 6;
 /** One person's rectangle of the ring and the steps that end in it. */
 export type WorkArea = { bounds: Bounds; steps: ChangeoverStep[] };
 
-/** Cuts across the longer side, leaving `lowerStepCount` steps left of or below the cut. */
+/** Cuts across the steps' longer extent, leaving `lowerStepCount` steps left of or below the cut. */
 function bisectArea({ bounds, steps }: WorkArea, lowerStepCount: number): [WorkArea, WorkArea] {
-  const axis = bounds.maxX - bounds.minX >= bounds.maxY - bounds.minY ? 'x' : 'y';
+  const { minX, minY, maxX, maxY } = getBounds(steps.map(getLatestObstacle));
+  const axis = maxX - minX >= maxY - minY ? 'x' : 'y';
   const getCoordinate = (step: ChangeoverStep): number => getLatestObstacle(step)[axis];
 
   const sortedSteps = [...steps].sort(

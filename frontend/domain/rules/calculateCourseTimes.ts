@@ -1,7 +1,8 @@
-import type { Course, Units } from '@/domain/course/types';
+import type { Course } from '@/domain/course/types';
 import { buildDogPath } from '@/domain/path/buildDogPath';
-import { convertFromMetres, roundDistance } from '@/domain/units/conversion';
+import { roundDistance } from '@/domain/units/conversion';
 
+import { roundRuleValue } from './roundRuleValue';
 import { RULE_SETS } from './ruleSets';
 
 /** Whole seconds. Null if the set has no path or, for the standard time, the course has no speed. */
@@ -13,11 +14,6 @@ const HOOPERS_MAXIMUM_SECONDS = 180;
 
 /** Keeps floating-point error from rounding an exact number of seconds up. */
 const ROUNDING_EPSILON = 1e-9;
-
-/** Converts a speed in metres per second to `units` per second, to the two decimals that are shown. */
-function roundSpeed(speed: number, units: Units): number {
-  return Number(convertFromMetres(speed, units).toFixed(2));
-}
 
 /**
  * Returns the speed in metres per second that gives the maximum time, or null if that is fixed. It
@@ -35,7 +31,7 @@ export function calculateCourseTimes(course: Course, setNo: number): CourseTimes
   if (length === 0) return { standardSeconds: null, maximumSeconds: null };
 
   const calculateSeconds = (speed: number): number =>
-    Math.ceil(length / roundSpeed(speed, units) - ROUNDING_EPSILON);
+    Math.ceil(length / roundRuleValue(speed, units) - ROUNDING_EPSILON);
   const maximumTimeSpeed = getMaximumTimeSpeed(course);
   return {
     standardSeconds: rules.speed === null ? null : calculateSeconds(rules.speed),

@@ -31,6 +31,7 @@ export default function Checklist({
   const { t } = useTranslation();
   const [isEquipmentOpen, setIsEquipmentOpen] = useState(false);
   const items = listChecklistItems(course, setNo);
+  const hasNumbers = items.some(({ numbers }) => numbers.length > 0);
   const selectedIndex = items.findIndex(({ obstacle }) => obstacle.id === selection?.obstacleId);
 
   function toggleSelection(index: number): void {
@@ -58,10 +59,10 @@ export default function Checklist({
       <SelectionList
         data={items}
         selectedIndex={selectedIndex}
-        keyExtractor={({ obstacle }) => obstacle.id}
         renderItem={({ item, index }) => (
           <ChecklistRow
             item={item}
+            showNumbers={hasNumbers}
             ticks={ticks}
             isSelected={index === selectedIndex}
             onPress={() => toggleSelection(index)}

@@ -10,9 +10,22 @@ import { useMeasuring } from './measuring/useMeasuring';
 import TickCheckbox from './ticks/TickCheckbox';
 import type { Ticks } from './ticks/useTicks';
 
-type Props = { item: ChecklistItem; ticks: Ticks; isSelected: boolean; onPress: () => void };
+type Props = {
+  item: ChecklistItem;
+  /** False if the set has no numbers at all, as in a crew copy. */
+  showNumbers: boolean;
+  ticks: Ticks;
+  isSelected: boolean;
+  onPress: () => void;
+};
 
-export default function ChecklistRow({ item, ticks, isSelected, onPress }: Props): ReactElement {
+export default function ChecklistRow({
+  item,
+  showNumbers,
+  ticks,
+  isSelected,
+  onPress,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { formatEquipment, formatPosition, labelObstacleEnds } = useMeasuring();
   const { obstacle, numbers } = item;
@@ -21,6 +34,10 @@ export default function ChecklistRow({ item, ticks, isSelected, onPress }: Props
     numbers.length > 0
       ? t('build.checklist.numbers', { count: numbers.length, numbers: numbers.join(', ') })
       : t('build.checklist.noNumber');
+  const captionParts = [
+    showNumbers && numbersLabel,
+    isHeavyObstacle(obstacle) && t('build.equipment.heavy'),
+  ];
 
   return (
     <PositionRow
@@ -32,9 +49,7 @@ export default function ChecklistRow({ item, ticks, isSelected, onPress }: Props
         />
       }
       title={name}
-      caption={
-        isHeavyObstacle(obstacle) ? `${numbersLabel} · ${t('build.equipment.heavy')}` : numbersLabel
-      }
+      caption={captionParts.filter(Boolean).join(' · ')}
       point={obstacle}
       details={labelObstacleEnds(obstacle)}
       isSelected={isSelected}

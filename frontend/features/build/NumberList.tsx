@@ -50,7 +50,6 @@ export default function NumberList({
       <SelectionList
         data={items}
         selectedIndex={selectedIndex}
-        keyExtractor={({ number }) => String(number)}
         renderItem={({ item, index }) => (
           <NumberRow
             item={item}

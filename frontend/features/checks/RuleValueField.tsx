@@ -4,7 +4,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import NumberField from '@/components/NumberField';
 import type { Units } from '@/domain/course/types';
 import { clamp } from '@/domain/geometry/clamp';
-import { convertFromMetres, convertToMetres, roundToMillimetre } from '@/domain/units/conversion';
+import { roundRuleValue } from '@/domain/rules/roundRuleValue';
+import { convertToMetres, roundToMillimetre } from '@/domain/units/conversion';
 
 type Props = {
   label: string;
@@ -28,11 +29,6 @@ export default function RuleValueField({
   onChange,
   ...fieldProps
 }: Props): ReactElement {
-  /** Rounds to the two decimals that the field shows, so that a shown bound is itself accepted. */
-  function convertToShownValue(metres: number): number {
-    return Number(convertFromMetres(metres, units).toFixed(2));
-  }
-
   function commitValue(typedValue: number): void {
     onChange(clamp(roundToMillimetre(convertToMetres(typedValue, units)), range.min, range.max));
   }
@@ -41,8 +37,8 @@ export default function RuleValueField({
     <NumberField
       {...fieldProps}
       unit={unitSymbol}
-      value={value === null ? null : convertToShownValue(value)}
-      range={{ min: convertToShownValue(range.min), max: convertToShownValue(range.max) }}
+      value={value === null ? null : roundRuleValue(value, units)}
+      range={{ min: roundRuleValue(range.min, units), max: roundRuleValue(range.max, units) }}
       onCommit={commitValue}
       onClear={() => onChange(null)}
     />

@@ -44,7 +44,6 @@ export default function ChangeList({
     <SelectionList
       data={markers}
       selectedIndex={markers.findIndex(({ key }) => key === selectedKey)}
-      keyExtractor={({ key }) => key}
       renderItem={({ item: { key, symbol, pairing } }) => (
         <ChangeRow
           change={pairing}

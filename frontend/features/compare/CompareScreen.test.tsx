@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { layOutMap, tapMap } from '@/dev/testing/canvasGestures';
 import { createFixtureId, createNumberedCourse } from '@/dev/testing/courseFixtures';
+import { overrideObstacle } from '@/dev/testing/courseOverrides';
 import { findButtonTexts } from '@/dev/testing/findButtonTexts';
 import { renderApp } from '@/dev/testing/renderApp';
 import { pressControl } from '@/dev/testing/userActions';
@@ -129,6 +130,18 @@ describe('changeover plan', () => {
     await renderPlan({ obstacles: [{ ...jump, rotation: 180 }, ...otherObstacles] });
 
     expect(screen.getByText('Nothing to carry')).toBeOnTheScreen();
+  });
+
+  test('a step that moves an obstacle names its turn too', async () => {
+    await renderPlan(overrideObstacle(TARGET_COURSE, 1, { rotation: 270 }));
+
+    expect(await findButtonTexts(/^Seesaw/)).toEqual([
+      'Seesaw',
+      'Move 5.0 m',
+      'from 20.0 / 10.0\nTurn 90° clockwise',
+      '23.0',
+      '14.0',
+    ]);
   });
 
   test('ticks survive a restart without a connection', async () => {

@@ -13,7 +13,7 @@ import { useCoordinateColumnWidth } from './useCoordinateColumnWidth';
 export default function CoordinateHeader(): ReactElement {
   const { t } = useTranslation();
   const { originLabel, axisLabels, openMeasuringSheet } = useMeasuring();
-  const axisStyle = [styles.axis, { width: useCoordinateColumnWidth() }];
+  const axisStyle = [styles.axis, { minWidth: useCoordinateColumnWidth() }];
   const textProps = { variant: 'caption', maxFontSizeMultiplier: MAX_FONT_SCALE.toolbar } as const;
 
   return (
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.segment,
   },
   origin: { flex: 1, textDecorationLine: 'underline' },
-  axis: { textAlign: 'right' },
+  axis: { paddingLeft: SPACING.sm, textAlign: 'right' },
 });

@@ -46,11 +46,7 @@ export default function PositionRow({
     <Card isSelected={isSelected} style={styles.card}>
       <View style={styles.controls}>
         {checkbox}
-        <PressableSurface
-          aria-expanded={isSelected}
-          onPress={() => onPress()}
-          style={styles.button}
-        >
+        <PressableSurface aria-expanded={isSelected} onPress={onPress} style={styles.button}>
           {icon && <View style={styles.icon}>{icon}</View>}
           <View style={styles.summary}>
             <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>

@@ -5,7 +5,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACING } from '@/constants/theme';
 
-type Props<Item> = FlashListProps<Item> & {
+/** Points. About 50 rows stay mounted, because a recycled row is out of sequence in the Tab order. */
+const DRAW_DISTANCE = 2000;
+
+/** Rows are keyed by index, so that reordered data keeps the Tab order. They must hold no state. */
+type Props<Item> = Omit<FlashListProps<Item>, 'keyExtractor' | 'getItemType'> & {
   /** -1 if no row is selected. */
   selectedIndex: number;
 };
@@ -41,6 +45,7 @@ export default function SelectionList<Item>({
   return (
     <FlashList
       ref={listRef}
+      drawDistance={DRAW_DISTANCE}
       onLoad={() => setIsLoaded(true)}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

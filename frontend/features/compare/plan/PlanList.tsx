@@ -22,7 +22,7 @@ import type { Changeover } from './useChangeover';
 
 type PlanRow =
   | { type: 'step'; key: string; step: ChangeoverStep }
-  | { type: 'person'; key: string; personNumber: number; steps: ChangeoverStep[] };
+  | { type: 'person'; personNumber: number; steps: ChangeoverStep[] };
 
 type Props = {
   changeover: Changeover;
@@ -41,7 +41,7 @@ function listPlanRows(workAreas: WorkArea[]): PlanRow[] {
       step,
     }));
     if (workAreas.length === 1) return stepRows;
-    return [{ type: 'person', key: `person${index}`, personNumber: index + 1, steps }, ...stepRows];
+    return [{ type: 'person', personNumber: index + 1, steps }, ...stepRows];
   });
 }
 
@@ -103,9 +103,7 @@ export default function PlanList({
       </TickProgress>
       <SelectionList
         data={rows}
-        selectedIndex={rows.findIndex(({ key }) => key === selectedKey)}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
+        selectedIndex={rows.findIndex((row) => row.type === 'step' && row.key === selectedKey)}
         renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={
           <View>

@@ -9,7 +9,7 @@ import TickCheckbox from '@/features/build/ticks/TickCheckbox';
 import type { Ticks } from '@/features/build/ticks/useTicks';
 
 import { getSymbolColor, STEP_SYMBOLS } from '../changeStyles';
-import { describeAction, describeStep } from './describeStep';
+import { describeOperations, describeStep } from './describeStep';
 
 type Props = { step: ChangeoverStep; ticks: Ticks; isSelected: boolean; onPress: () => void };
 
@@ -17,6 +17,11 @@ export default function StepRow({ step, ticks, isSelected, onPress }: Props): Re
   const { t } = useTranslation();
   const measuring = useMeasuring();
   const obstacle = getLatestObstacle(step);
+  const [mainOperation, ...otherOperations] = describeOperations(step, measuring, t);
+  const sourceLines =
+    step.action === 'move'
+      ? [t('compare.plan.from', { position: measuring.formatPosition(step.source) })]
+      : [];
 
   return (
     <PositionRow
@@ -28,15 +33,8 @@ export default function StepRow({ step, ticks, isSelected, onPress }: Props): Re
         />
       }
       title={measuring.formatEquipment(obstacle)}
-      status={{
-        label: describeAction(step, measuring, t),
-        color: getSymbolColor(STEP_SYMBOLS[step.action]),
-      }}
-      caption={
-        step.action === 'move'
-          ? t('compare.plan.from', { position: measuring.formatPosition(step.source) })
-          : undefined
-      }
+      status={{ label: mainOperation, color: getSymbolColor(STEP_SYMBOLS[step.action]) }}
+      caption={[...sourceLines, ...otherOperations].join('\n')}
       point={obstacle}
       details={step.target ? measuring.labelObstacleEnds(step.target) : []}
       isSelected={isSelected}

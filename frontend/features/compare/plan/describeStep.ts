@@ -4,29 +4,25 @@ import { getLatestObstacle } from '@/domain/compare/obstaclePairing';
 import type { ChangeoverStep } from '@/domain/compare/planChangeover';
 import type { MeasuringFormatters } from '@/features/build/measuring/createMeasuringFormatters';
 
-/** "Move 3.2 m" */
-export function describeAction(
+/** ["Move 3.2 m", "Bend", "Turn 45° clockwise"]: everything that `step` needs, its action first. */
+export function describeOperations(
   step: ChangeoverStep,
   measuring: MeasuringFormatters,
   t: TFunction,
-): string {
-  switch (step.action) {
-    case 'move':
-      return t(`compare.plan.actions.${step.needsBending ? 'moveAndBend' : 'move'}`, {
-        distance: measuring.formatLength(step.distance),
-      });
-    case 'turn':
-      return t(
-        `compare.plan.actions.${step.turnAngle > 0 ? 'turnAnticlockwise' : 'turnClockwise'}`,
-        {
-          angle: Math.round(Math.abs(step.turnAngle)),
-        },
-      );
-    case 'bend':
-      return t(`compare.plan.actions.${step.turnAngle === 0 ? 'bend' : 'bendAndTurn'}`);
-    default:
-      return t(`compare.plan.actions.${step.action}`);
+): string[] {
+  if (step.action === 'bringIn' || step.action === 'takeOut') {
+    return [t(`compare.plan.actions.${step.action}`)];
   }
+  const { action, distance, needsBending, turnAngle } = step;
+  return [
+    action === 'move' &&
+      t('compare.plan.actions.move', { distance: measuring.formatLength(distance) }),
+    needsBending && t('compare.plan.actions.bend'),
+    turnAngle !== 0 &&
+      t(`compare.plan.actions.${turnAngle > 0 ? 'turnAnticlockwise' : 'turnClockwise'}`, {
+        angle: Math.round(Math.abs(turnAngle)),
+      }),
+  ].filter((operation) => operation !== false);
 }
 
 /** "Seesaw: Move 3.2 m, from 20.0 / 13.2 to 21.0 / 16.2" */
@@ -38,7 +34,7 @@ export function describeStep(
   const obstacle = getLatestObstacle(step);
   const values = {
     name: measuring.formatEquipment(obstacle),
-    action: describeAction(step, measuring, t),
+    action: describeOperations(step, measuring, t).join(' · '),
     position: measuring.formatPosition(obstacle),
   };
   return step.action === 'move'
