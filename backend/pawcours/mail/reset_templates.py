@@ -43,10 +43,10 @@ RESET_TEMPLATES = {
         "Hvis du ikke har bedt om det, kan du se bort fra denne mail. Din adgangskode er uændret.",
     ),
     Language.PORTUGUESE: ResetTemplate(
-        "Redefina a sua palavra-passe do Pawcours",
-        "Abra este link para escolher uma nova palavra-passe para a sua conta Pawcours:",
+        "Redefina a sua senha do Pawcours",
+        "Abra este link para escolher uma nova senha para a sua conta Pawcours:",
         "O link só pode ser usado uma vez e é válido durante {minutes} minutos.",
-        "Se não fez este pedido, ignore este e-mail. A sua palavra-passe mantém-se.",
+        "Se não fez este pedido, ignore este e-mail. A sua senha continua a mesma.",
     ),
     Language.SPANISH: ResetTemplate(
         "Restablece tu contraseña de Pawcours",

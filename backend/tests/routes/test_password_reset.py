@@ -37,7 +37,7 @@ def test_unregistered_email_gets_no_mail(client, mailer):
         ("fr", "mot de passe"),
         ("it", "tua password"),
         ("da", "adgangskode"),
-        ("pt", "palavra-passe"),
+        ("pt", "senha"),
         ("es", "contraseña"),
         ("nl", "wachtwoord"),
     ],
