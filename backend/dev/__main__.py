@@ -47,7 +47,7 @@ def describe_database_error(database_url: str, error: psycopg.Error) -> str:
     )
 
 
-def run_server(settings: DevelopmentSettings) -> None:
+def run_server(settings: DevelopmentSettings, log_level: str) -> None:
     asyncio.run(seed_demo_account(settings))
     print(f"Demo account: {DEMO_ACCOUNT.email} / {DEMO_ACCOUNT.password}", flush=True)
     app = create_app(settings, InProcessJobQueue(settings, ConsoleMailer(settings.mail_directory)))
@@ -58,6 +58,7 @@ def run_server(settings: DevelopmentSettings) -> None:
         app,
         host=settings.api_host,
         port=settings.api_port,
+        log_level=log_level,
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=2,
     )
@@ -84,7 +85,7 @@ def main() -> None:
                 prepare_database(settings.database_url)
         except psycopg.Error as error:
             sys.exit(describe_database_error(settings.database_url, error))
-        run_server(settings)
+        run_server(settings, log_level="warning" if arguments.temporary_database else "info")
 
 
 if __name__ == "__main__":
