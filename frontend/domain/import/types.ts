@@ -36,7 +36,7 @@ export type CourseWarning =
   | { code: 'dateOmitted'; value: string };
 
 /** `courseNumber` is the 1-based position of the course in the text. */
-export type SkippedCourseWarning = {
+type SkippedCourseWarning = {
   code: 'courseSkipped';
   courseNumber: number;
   title: string;

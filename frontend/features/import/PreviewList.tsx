@@ -53,6 +53,8 @@ export default function PreviewList({
   return (
     <FlatList
       data={courses}
+      // Each row builds a dog path for its thumbnail, so few rows are rendered ahead.
+      windowSize={5}
       tabIndex={0}
       contentContainerStyle={styles.list}
       ListHeaderComponent={skippedCourses.length > 0 ? skippedCourseNotices : null}

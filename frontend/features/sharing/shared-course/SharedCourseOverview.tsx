@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import ZoomableCourseMap from '@/components/course-map/ZoomableCourseMap';
@@ -18,6 +19,9 @@ import PathSwitches from './PathSwitches';
 import SaveCopyButton from './SaveCopyButton';
 import SharedCourseHeader from './SharedCourseHeader';
 import type { SharedCourse } from './useSharedCourse';
+
+/** A phone's header truncates a longer title, so the details repeat it in full. */
+const MAX_HEADER_TITLE_LENGTH = 20;
 
 type Props = { token: string; share: SharedCourse; onOpenBuildView: (setNo: number) => void };
 
@@ -50,6 +54,11 @@ export default function SharedCourseOverview({
           <Notice icon="eye-off-outline" message={t('sharing.page.layoutOnly')} />
         )}
         <Card>
+          {course.title.length > MAX_HEADER_TITLE_LENGTH && (
+            <AppText variant="heading" style={styles.fullTitle}>
+              {course.title}
+            </AppText>
+          )}
           <CourseFacts course={course} setNo={setNo} />
         </Card>
         <PathSwitches
@@ -76,5 +85,6 @@ export default function SharedCourseOverview({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  fullTitle: { marginBottom: SPACING.sm, marginHorizontal: SPACING.xs },
   footer: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.sm },
 });
