@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import Button from '@/components/Button';
 import Notice from '@/components/Notice';
+import { SPACING } from '@/constants/theme';
 import { useManualSync } from '@/features/courses/list/useManualSync';
 import type { CourseRecord } from '@/features/courses/store/courseRecord';
 import { useSyncStatus } from '@/features/sync/hooks';
@@ -20,14 +23,23 @@ export default function UnsyncedNotice({ record }: Props): ReactElement | null {
 
   return (
     <Notice
-      tone="primary"
+      tone="selection"
       icon="time"
       message={record.base ? t('sharing.link.unsyncedEdits') : t('sharing.link.notUploaded')}
-      action={
-        isOnline && !isSyncing
-          ? { label: t('sharing.link.syncNow'), onPress: startSync }
-          : undefined
-      }
-    />
+    >
+      {isOnline && (
+        <Button
+          label={t('sharing.link.syncNow')}
+          variant="link"
+          isLoading={isSyncing}
+          onPress={startSync}
+          style={styles.action}
+        />
+      )}
+    </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { alignSelf: 'flex-start', marginVertical: -SPACING.sm, paddingHorizontal: 0 },
+});
