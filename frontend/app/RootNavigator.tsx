@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
@@ -24,7 +29,7 @@ import SharedCourseScreen from '@/features/sharing/SharedCourseScreen';
 import ConflictScreen from '@/features/sync/ConflictScreen';
 
 import LibraryScreenLayout from './LibraryScreenLayout';
-import { LINKING } from './linking';
+import { createLinking } from './linking';
 import NotFoundScreen from './NotFoundScreen';
 import ScreenErrorBoundary from './ScreenErrorBoundary';
 
@@ -41,15 +46,24 @@ const MAP_SCREEN_OPTIONS = { gestureEnabled: false };
 export default function RootNavigator(): ReactElement | null {
   const { t } = useTranslation();
   const { status } = useSession();
+  const navigationRef = useNavigationContainerRef<RouteParams>();
   if (status === 'loading') return null;
+
+  /** The browser's history still names the screens from before a sign-in or sign-out. */
+  function handleUnhandledAction({ type }: NavigationAction): void {
+    const name = status === 'signedIn' ? 'CourseList' : 'SignIn';
+    if (type === 'RESET') navigationRef.resetRoot({ routes: [{ name }] });
+  }
 
   return (
     <NavigationContainer
-      linking={LINKING}
+      ref={navigationRef}
+      linking={createLinking(status === 'signedIn')}
       theme={NAVIGATION_THEME}
       documentTitle={{
         formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}
+      onUnhandledAction={handleUnhandledAction}
       onReady={SplashScreen.hide}
     >
       <Stack.Navigator
