@@ -1,8 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
@@ -15,16 +12,16 @@ import { createEmailSchema } from './credentialSchemas';
 import EmailField from './EmailField';
 import RequestErrorNotice from './RequestErrorNotice';
 import { useSessionActions } from './session/hooks';
+import { useRequestForm } from './useRequestForm';
 
 export default function ForgotPasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { requestPasswordReset } = useSessionActions();
-  const request = useMutation({ mutationFn: (email: string) => requestPasswordReset({ email }) });
-  const form = useFormik({
+  const { form, request } = useRequestForm({
     initialValues: { email: '' },
-    validationSchema: object({ email: createEmailSchema(t) }),
-    onSubmit: ({ email }) => request.mutate(email.trim()),
+    fieldSchemas: { email: createEmailSchema(t) },
+    sendRequest: ({ email }) => requestPasswordReset({ email: email.trim() }),
   });
 
   return (
@@ -36,7 +33,7 @@ export default function ForgotPasswordScreen(): ReactElement {
         <Notice
           tone="success"
           icon="mail"
-          message={t('auth.forgotPassword.sent', { email: request.variables })}
+          message={t('auth.forgotPassword.sent', { email: request.variables.email.trim() })}
         />
       ) : (
         <>

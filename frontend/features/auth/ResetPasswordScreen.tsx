@@ -1,8 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
@@ -16,18 +13,16 @@ import { createNewPasswordSchema } from './credentialSchemas';
 import NewPasswordField from './NewPasswordField';
 import RequestErrorNotice from './RequestErrorNotice';
 import { useSessionActions } from './session/hooks';
+import { useRequestForm } from './useRequestForm';
 
 export default function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { confirmPasswordReset } = useSessionActions();
-  const request = useMutation({
-    mutationFn: (password: string) => confirmPasswordReset({ token: route.params.token, password }),
-  });
-  const form = useFormik({
+  const { form, request } = useRequestForm({
     initialValues: { password: '' },
-    validationSchema: object({ password: createNewPasswordSchema(t) }),
-    onSubmit: ({ password }) => request.mutate(password),
+    fieldSchemas: { password: createNewPasswordSchema(t) },
+    sendRequest: ({ password }) => confirmPasswordReset({ token: route.params.token, password }),
   });
 
   return (

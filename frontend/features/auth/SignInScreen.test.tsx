@@ -5,12 +5,12 @@ import { createCourseFixture } from '@/dev/testing/courseFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
 import { fillField, pressControl } from '@/dev/testing/userActions';
 
-async function fillCredentials({ email, password }) {
+async function fillCredentials({ email, password }: typeof TEST_CREDENTIALS): Promise<void> {
   await fillField('Email', email);
   await fillField('Password', password);
 }
 
-async function submitRegistration(credentials) {
+async function submitRegistration(credentials: typeof TEST_CREDENTIALS): Promise<void> {
   await pressControl('Register', 'tab');
   await fillCredentials(credentials);
   await pressControl('Feet', 'radio');

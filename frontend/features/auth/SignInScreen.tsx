@@ -1,9 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-import { useFormik } from 'formik';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
-import { object } from 'yup';
 
 import Button from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
@@ -26,6 +23,7 @@ import {
 import EmailField from './EmailField';
 import RequestErrorNotice from './RequestErrorNotice';
 import { useSession, useSessionActions } from './session/hooks';
+import { useRequestForm } from './useRequestForm';
 
 type Mode = 'signIn' | 'register';
 type FormValues = { email: string; password: string; units: Units };
@@ -42,21 +40,17 @@ export default function SignInScreen({ navigation, route }: ScreenProps<'SignIn'
   const isRegistering = mode === 'register';
   const shareToken = route.params?.shareToken;
 
-  const request = useMutation({
-    mutationFn: ({ email, password, units }: FormValues) =>
+  const { form, request } = useRequestForm<FormValues>({
+    initialValues: { email: expiredEmail ?? '', password: '', units: 'm' },
+    fieldSchemas: {
+      email: createEmailSchema(t),
+      password: isRegistering ? createNewPasswordSchema(t) : createCurrentPasswordSchema(t),
+    },
+    sendRequest: ({ email, password, units }) =>
       isRegistering ? register({ email, password, units, language }) : signIn({ email, password }),
     onSuccess: () => {
       if (shareToken) navigation.navigate('SharedCourse', { token: shareToken }, { pop: true });
     },
-  });
-
-  const form = useFormik<FormValues>({
-    initialValues: { email: expiredEmail ?? '', password: '', units: 'm' },
-    validationSchema: object({
-      email: createEmailSchema(t),
-      password: isRegistering ? createNewPasswordSchema(t) : createCurrentPasswordSchema(t),
-    }),
-    onSubmit: (values) => request.mutate(values),
   });
 
   function changeMode(nextMode: Mode): void {

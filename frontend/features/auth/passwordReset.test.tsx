@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { TEST_CREDENTIALS } from '@/dev/InMemoryApiServer';
-import { renderApp } from '@/dev/testing/renderApp';
+import { createInMemoryServices } from '@/dev/createInMemoryServices';
+import { TEST_CREDENTIALS, type InMemoryApiServer } from '@/dev/InMemoryApiServer';
+import { interceptRequests } from '@/dev/testing/interceptRequests';
+import { flushUpdates, renderApp } from '@/dev/testing/renderApp';
 import { fillField, pressControl } from '@/dev/testing/userActions';
 
-async function requestResetLink() {
+async function requestResetLink(): Promise<{ server: InMemoryApiServer; path: string }> {
   const { server } = await renderApp({ isSignedIn: false });
   await pressControl('Forgot your password?');
   await fillField('Email', TEST_CREDENTIALS.email);
@@ -25,6 +27,23 @@ test('the password chosen through a reset link signs in', async () => {
   await pressControl('Sign in');
 
   expect(await screen.findByText('My courses')).toBeVisible();
+});
+
+test('pressing Enter twice does not report the link as already used', async () => {
+  const { server, path } = await requestResetLink();
+  const services = createInMemoryServices(server);
+  const deliverResponse = interceptRequests(services.server).delayNextResponse('POST');
+  await renderApp({ server, services, path, isSignedIn: false });
+  await fillField('New password', 'changed-password');
+
+  for (let pressCount = 0; pressCount < 2; pressCount += 1) {
+    fireEvent(await screen.findByLabelText('New password'), 'submitEditing');
+    await flushUpdates();
+    await screen.findByRole('button', { name: 'Save password', busy: true });
+  }
+  deliverResponse();
+
+  expect(await screen.findByText(/^Your password is changed/)).toBeVisible();
 });
 
 test('an unknown reset link shows an inline error', async () => {

@@ -1,8 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 
 import Button from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
@@ -17,6 +14,7 @@ import {
 import NewPasswordField from '@/features/auth/NewPasswordField';
 import RequestErrorNotice from '@/features/auth/RequestErrorNotice';
 import { useSessionActions } from '@/features/auth/session/hooks';
+import { useRequestForm } from '@/features/auth/useRequestForm';
 
 type Props = { onClose: () => void };
 
@@ -25,21 +23,17 @@ export default function ChangePasswordSheet({ onClose }: Props): ReactElement {
   const showToast = useToast();
   const { changePassword } = useSessionActions();
 
-  const request = useMutation({
-    mutationFn: changePassword,
+  const { form, request } = useRequestForm({
+    initialValues: { currentPassword: '', newPassword: '' },
+    fieldSchemas: {
+      currentPassword: createCurrentPasswordSchema(t),
+      newPassword: createNewPasswordSchema(t),
+    },
+    sendRequest: changePassword,
     onSuccess: () => {
       onClose();
       showToast(t('settings.changePassword.saved'));
     },
-  });
-
-  const form = useFormik({
-    initialValues: { currentPassword: '', newPassword: '' },
-    validationSchema: object({
-      currentPassword: createCurrentPasswordSchema(t),
-      newPassword: createNewPasswordSchema(t),
-    }),
-    onSubmit: (values) => request.mutate(values),
   });
 
   const footer = (

@@ -1,8 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
-import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 
 import ConfirmDialog from '@/components/ConfirmDialog';
 import { getFieldProps } from '@/components/getFieldProps';
@@ -10,17 +7,17 @@ import PasswordField from '@/components/PasswordField';
 import { createCurrentPasswordSchema } from '@/features/auth/credentialSchemas';
 import RequestErrorNotice from '@/features/auth/RequestErrorNotice';
 import { useSessionActions } from '@/features/auth/session/hooks';
+import { useRequestForm } from '@/features/auth/useRequestForm';
 
 type Props = { onClose: () => void };
 
 export default function DeleteAccountDialog({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { deleteAccount } = useSessionActions();
-  const request = useMutation({ mutationFn: deleteAccount });
-  const form = useFormik({
+  const { form, request } = useRequestForm({
     initialValues: { password: '' },
-    validationSchema: object({ password: createCurrentPasswordSchema(t) }),
-    onSubmit: (values) => request.mutate(values),
+    fieldSchemas: { password: createCurrentPasswordSchema(t) },
+    sendRequest: deleteAccount,
   });
 
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import OptionSheet from '@/components/OptionSheet';
 import { useLanguage } from '@/context/LanguageContext';
-import { useSession, useSessionActions } from '@/features/auth/session/hooks';
+import { useSessionActions } from '@/features/auth/session/hooks';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/locales/languages';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
@@ -13,13 +13,12 @@ type Props = { onClose: () => void };
 export default function LanguageSheet({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { language, setLanguage } = useLanguage();
-  const { status } = useSession();
   const { updatePreferences } = useSessionActions();
 
   function changeLanguage(nextLanguage: Language): void {
     setLanguage(nextLanguage);
     // The server writes mail in the account's language.
-    if (status === 'signedIn') void updatePreferences({ language: nextLanguage });
+    updatePreferences({ language: nextLanguage });
   }
 
   return (

@@ -5,7 +5,7 @@ import { createCourseFixture } from '@/dev/testing/courseFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
 import { fillField, pressControl } from '@/dev/testing/userActions';
 
-async function submitAccountDeletion(password) {
+async function submitAccountDeletion(password: string): Promise<void> {
   await pressControl('Delete account');
   await fillField('Password', password);
   await pressControl('Delete for good');
