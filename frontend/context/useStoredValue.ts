@@ -2,8 +2,9 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from './ServicesContext';
 
-type StoredValue<Value> = {
+export type StoredValue<Value> = {
   value: Value;
+  /** Null removes the key. */
   setValue: (value: Value) => void;
   isLoaded: boolean;
   /** True if the last write failed. `value` then lasts only until the app restarts. */
@@ -26,7 +27,8 @@ export function useStoredValue<Value>(key: string, defaultValue: Value): StoredV
   });
 
   const { mutate, isError } = useMutation({
-    mutationFn: (value: Value) => storage.setItem(key, JSON.stringify(value)),
+    mutationFn: (value: Value) =>
+      value === null ? storage.removeItems([key]) : storage.setItem(key, JSON.stringify(value)),
   });
 
   function setValue(value: Value): void {

@@ -78,9 +78,14 @@ test('the screen says what differs and when the other version was edited', async
   expect(screen.getByText(/^Edited 1\d Apr 2020/)).toBeOnTheScreen();
 });
 
+test('the screen says when the other version was deleted', async () => {
+  await renderConflict({ deletedAt: '2020-04-15T12:00:00.000Z' });
+
+  expect(screen.getByText(/^Deleted 1\d Apr 2020/)).toBeOnTheScreen();
+});
+
 test('keeping a deletion from another device saves the local edit as a copy', async () => {
   await renderConflict({ deletedAt: '2020-04-15T12:00:00.000Z' });
-  expect(screen.getByText(/^Deleted 1\d Apr 2020/)).toBeOnTheScreen();
 
   await pressControl('Keep server');
 

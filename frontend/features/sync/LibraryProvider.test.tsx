@@ -124,18 +124,27 @@ test('full storage is reported until a retry succeeds', async () => {
   expect(screen.queryByText(/couldn't be saved/)).toBeNull();
 });
 
-test('a corrupt record is reported, the others load, and the server replaces it', async () => {
-  const otherCourse = createCourseFixture({ id: createFixtureId(2), title: 'Tuesday wraps' });
-  const { server, services, user } = await renderApp({ courses: [COURSE, otherCourse] });
-  screen.unmount();
-  services.storedItems.set(`user/${user.id}/course/${COURSE.id}`, '{damaged');
-  services.setOnline(false);
+describe('a corrupt record', () => {
+  let app: Awaited<ReturnType<typeof renderApp>>;
 
-  await renderApp({ server, services });
-  expect(screen.getByText(/^1 course on this device can't be read/)).toBeOnTheScreen();
-  expect(screen.getByText('Tuesday wraps')).toBeOnTheScreen();
-  act(() => services.setOnline(true));
+  beforeEach(async () => {
+    const otherCourse = createCourseFixture({ id: createFixtureId(2), title: 'Tuesday wraps' });
+    app = await renderApp({ courses: [COURSE, otherCourse] });
+    screen.unmount();
+    app.services.storedItems.set(`user/${app.user.id}/course/${COURSE.id}`, '{damaged');
+    app.services.setOnline(false);
+    await renderApp(app);
+  });
 
-  expect(await screen.findByText('Spring Cup')).toBeOnTheScreen();
-  expect([...services.storedItems.values()]).toContain('{damaged');
+  test('is reported while the other courses load', () => {
+    expect(screen.getByText(/^1 course on this device can't be read/)).toBeOnTheScreen();
+    expect(screen.getByText('Tuesday wraps')).toBeOnTheScreen();
+  });
+
+  test("is archived when the server's version replaces it", async () => {
+    act(() => app.services.setOnline(true));
+
+    expect(await screen.findByText('Spring Cup')).toBeOnTheScreen();
+    expect([...app.services.storedItems.values()]).toContain('{damaged');
+  });
 });

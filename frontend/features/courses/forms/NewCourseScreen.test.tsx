@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '@/dev/testing/renderApp';
 import { fillField, pressControl } from '@/dev/testing/userActions';
 
-async function submitCourse(width, length, unit = 'm') {
+async function submitCourse(width: string, length: string, unit = 'm'): Promise<void> {
   await fillField('Title', 'Club night');
   await fillField(`Width (${unit})`, width);
   await fillField(`Length (${unit})`, length);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import Button from '@/components/Button';
 import FieldMessage from '@/components/FieldMessage';
 import FormScrollView from '@/components/FormScrollView';
 import { getFieldProps } from '@/components/getFieldProps';
+import Notice from '@/components/Notice';
 import Screen from '@/components/Screen';
 import ScreenHeader from '@/components/ScreenHeader';
 import Section from '@/components/Section';
@@ -13,6 +14,7 @@ import TextField from '@/components/TextField';
 import { useGoBack } from '@/components/useGoBack';
 import { useLayout } from '@/components/useLayout';
 import { SIZES, SPACING } from '@/constants/theme';
+import type { StoredValue } from '@/context/useStoredValue';
 import type { Course } from '@/domain/course/types';
 import { listFacetValues } from '@/domain/library/listFacetValues';
 
@@ -21,6 +23,7 @@ import CourseTypeControl from './CourseTypeControl';
 import EventDateField from './EventDateField';
 import HeightField from './HeightField';
 import LabelsField from './LabelsField';
+import type { PropertyDraft } from './propertyDraft';
 import RingSection from './RingSection';
 import UnsavedChangesGuard from './UnsavedChangesGuard';
 import { usePropertiesForm } from './usePropertiesForm';
@@ -28,16 +31,17 @@ import { usePropertiesForm } from './usePropertiesForm';
 const TWO_COLUMN_MIN_WIDTH = 780;
 const TWO_COLUMN_MAX_WIDTH = 1040;
 
-type Props = { course: Course };
+type Props = { course: Course; storedDraft: StoredValue<PropertyDraft | null> };
 
-export default function PropertiesForm({ course }: Props): ReactElement {
+export default function PropertiesForm({ course, storedDraft }: Props): ReactElement {
   const { t } = useTranslation();
   const hasTwoColumns = useLayout().width >= TWO_COLUMN_MIN_WIDTH;
   const libraryCourses = useCourseRecords()
     .map((record) => record.course)
     .filter(({ deletedAt }) => !deletedAt);
   const knownLabels = listFacetValues(libraryCourses, 'label');
-  const { form, isSaved } = usePropertiesForm(course, knownLabels);
+  const { form, hasUnsavedChanges, isSaved } = usePropertiesForm(course, storedDraft, knownLabels);
+  const [isDraftResumed] = useState(hasUnsavedChanges);
 
   // Leaving waits for the render in which the guard below is lifted.
   const leaveScreen = useEffectEvent(useGoBack());
@@ -62,6 +66,9 @@ export default function PropertiesForm({ course }: Props): ReactElement {
     <Screen maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : SIZES.formMaxWidth}>
       <ScreenHeader title={t('courses.properties.title')} subtitle={course.title} />
       <FormScrollView footer={footer}>
+        {isDraftResumed && hasUnsavedChanges && (
+          <Notice tone="selection" message={t('courses.discard.message')} />
+        )}
         <View style={[styles.columns, hasTwoColumns && styles.twoColumns]}>
           <View style={[styles.column, hasTwoColumns && styles.halfColumn]}>
             <Section title={t('courses.properties.courseSection')}>
@@ -97,7 +104,10 @@ export default function PropertiesForm({ course }: Props): ReactElement {
           </View>
         </View>
       </FormScrollView>
-      <UnsavedChangesGuard hasUnsavedChanges={form.dirty && !isSaved} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={hasUnsavedChanges}
+        onDiscard={() => storedDraft.setValue(null)}
+      />
     </Screen>
   );
 }

@@ -7,8 +7,11 @@ import {
 } from '@/dev/testing/courseFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
 import { fillField, pressControl } from '@/dev/testing/userActions';
+import type { Course } from '@/domain/course/types';
 
-async function renderProperties(overrides = {}) {
+async function renderProperties(
+  overrides: Partial<Course> = {},
+): Promise<{ saveAndSync: () => Promise<Course | undefined> }> {
   const course = createCourseFixture(overrides);
   const otherCourse = createCourseFixture({
     id: createFixtureId(2),
@@ -20,11 +23,11 @@ async function renderProperties(overrides = {}) {
     path: `/course/${course.id}/properties`,
   });
 
-  async function saveAndSync() {
+  async function saveAndSync(): Promise<Course | undefined> {
     await pressControl('Save');
     return waitFor(() => {
       const serverCourse = server.getCourses(user.id).find(({ id }) => id === course.id);
-      expect(serverCourse.version).toBe(2);
+      expect(serverCourse?.version).toBe(2);
       return serverCourse;
     });
   }

@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from '@/components/ConfirmDialog';
 
-type Props = { hasUnsavedChanges: boolean };
+type Props = { hasUnsavedChanges: boolean; onDiscard: () => void };
 
 /** Asks before any kind of back navigation discards what the user typed. */
-export default function UnsavedChangesGuard({ hasUnsavedChanges }: Props): ReactElement | null {
+export default function UnsavedChangesGuard({
+  hasUnsavedChanges,
+  onDiscard,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -23,6 +26,7 @@ export default function UnsavedChangesGuard({ hasUnsavedChanges }: Props): React
       isDestructive
       onConfirm={() => {
         setBlockedAction(null);
+        onDiscard();
         navigation.dispatch(blockedAction);
       }}
       onClose={() => setBlockedAction(null)}

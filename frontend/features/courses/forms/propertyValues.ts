@@ -83,13 +83,12 @@ export function createPropertyValues(course: Course, formatters: Formatters): Pr
   };
 }
 
-/** Returns only the properties in which `values` differ from `course`. */
-export function getChangedProperties(
+export function parseProperties(
   values: PropertyValues,
   course: Course,
   knownLabels: string[],
 ): Partial<Course> {
-  const properties: Partial<Course> = {
+  return {
     ...parseMeasurements(values, course),
     title: cleanText(values.title),
     type: values.type,
@@ -101,9 +100,4 @@ export function getChangedProperties(
     judge: cleanText(values.judge),
     labels: addLabels(values.labels, values.labelDraft, knownLabels),
   };
-  return Object.fromEntries(
-    Object.entries(properties).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(course[name as keyof Course]),
-    ),
-  );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createCourseFixture, createFixtureId } from '@/dev/testing/courseFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
@@ -16,19 +16,19 @@ const COURSES = [
   { title: 'Coupe d’été', type: 'jumping', editedAt: '2027-01-01T10:00:00.000Z' },
 ].map((overrides, index) => createCourseFixture({ id: createFixtureId(index), ...overrides }));
 
-function getListedTitles() {
+function getListedTitles(): string[] {
   return screen
     .queryAllByRole('button', { name: /^Actions for / })
     .map((button) => button.props.accessibilityLabel.replace('Actions for ', ''));
 }
 
-async function chooseFilter(facetName, value) {
+async function chooseFilter(facetName: string, value: string): Promise<void> {
   await pressControl(facetName);
   await pressControl(value, 'checkbox');
   await pressControl('Done');
 }
 
-async function deleteCourse(title) {
+async function deleteCourse(title: string): Promise<void> {
   await pressControl(`Actions for ${title}`);
   await pressControl('Delete');
   await screen.findByText('Delete this course?');
@@ -126,6 +126,20 @@ test('picking two courses opens Compare from the first to the second', async () 
   expect(
     await screen.findByRole('heading', { name: 'From Tuesday wraps to Winter final' }),
   ).toBeVisible();
+});
+
+test('picking a deleted course with a conflict opens the conflict', async () => {
+  const course = createCourseFixture({ id: createFixtureId(9), title: 'Club night' });
+  const { server, services, user } = await renderApp({ courses: [...COURSES, course] });
+  await act(async () => services.setOnline(false));
+  await deleteCourse('Club night');
+  server.seedCourses(user.id, [{ ...course, judge: 'Guest judge' }]);
+  await act(async () => services.setOnline(true));
+
+  await pressControl('Compare two courses');
+  await pressControl(/Club night/, 'checkbox');
+
+  expect(await screen.findByText('Choose a version')).toBeVisible();
 });
 
 test('an empty list opens an example course in the editor', async () => {

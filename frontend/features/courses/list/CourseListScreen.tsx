@@ -41,7 +41,8 @@ export default function CourseListScreen({ navigation }: ScreenProps<'CourseList
   }
 
   function handleCoursePress({ course, syncState }: CourseRecord): void {
-    if (compareSelection) pickForCompare(course.id);
+    // A deleted course is listed only for its conflict, and cannot be compared.
+    if (compareSelection && !course.deletedAt) pickForCompare(course.id);
     else
       navigation.navigate(syncState === 'conflict' ? 'Conflict' : 'Editor', {
         courseId: course.id,
