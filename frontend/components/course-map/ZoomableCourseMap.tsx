@@ -50,7 +50,7 @@ function MeasuredMap({
 }: Props & { viewSize: ViewSize }): ReactElement {
   const { course, rulerOrigin } = contentProps;
   const description = useMapDescription(course);
-  const camera = useMapCamera(fitSize ?? course, viewSize, false);
+  const camera = useMapCamera(fitSize ?? course, viewSize);
   const cameraGesture = useCameraGesture(camera);
   useRevealedPoint(camera, revealedPoint);
   const { projection } = camera;

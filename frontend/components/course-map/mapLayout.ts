@@ -22,11 +22,22 @@ export function chooseSymbolScale(projection: Projection): number {
   return clamp(0.75 + projection.scale / 48, 0.9, 1.25);
 }
 
+/** Points from the top right corner of the view that a permanent button covers. */
+const CORNER_BUTTON_SIZE = 42;
+
+export type FitOptions = { isRotated?: boolean; symbolScale?: number; hasCornerButton?: boolean };
+
+/** With a corner button, the ring goes below it or beside it, whichever leaves the ring larger. */
 export function fitMap(
   ring: RingSize,
   { width, height }: ViewSize,
-  { isRotated = false, symbolScale = 1 }: { isRotated?: boolean; symbolScale?: number },
+  { isRotated = false, symbolScale = 1, hasCornerButton = false }: FitOptions = {},
 ): Projection {
   const { left, top, right, bottom } = getMapMargins(symbolScale);
-  return fitRing(ring, { left, top, right: width - right, bottom: height - bottom }, isRotated);
+  const rect = { left, top, right: width - right, bottom: height - bottom };
+  if (!hasCornerButton) return fitRing(ring, rect, isRotated);
+
+  const belowButton = fitRing(ring, { ...rect, top: CORNER_BUTTON_SIZE }, isRotated);
+  const besideButton = fitRing(ring, { ...rect, right: width - CORNER_BUTTON_SIZE }, isRotated);
+  return belowButton.scale >= besideButton.scale ? belowButton : besideButton;
 }

@@ -1,7 +1,8 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 
+import { clampCamera } from './cameraMath';
 import type { MapCamera } from './useMapCamera';
 import { useWheelZoom } from './useWheelZoom';
 
@@ -21,6 +22,12 @@ export default function MapViewport({
 }: Props): ReactElement {
   const viewRef = useRef<View>(null);
   useWheelZoom(viewRef, camera);
+
+  const { liveCamera, viewSize, setCamera } = camera;
+  useEffect(
+    () => setCamera(clampCamera(liveCamera.get(), viewSize)),
+    [liveCamera, viewSize, setCamera],
+  );
 
   return (
     <View

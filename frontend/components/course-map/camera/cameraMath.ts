@@ -20,6 +20,12 @@ function clampPan(pan: number, zoom: number, viewSide: number): number {
   return Math.min(overscroll, Math.max(viewSide * (1 - zoom) - overscroll, pan));
 }
 
+/** Returns the nearest camera that keeps the map in a view of `viewSize`. */
+export function clampCamera({ zoom, panX, panY }: Camera, { width, height }: ViewSize): Camera {
+  'worklet';
+  return { zoom, panX: clampPan(panX, zoom, width), panY: clampPan(panY, zoom, height) };
+}
+
 /** Multiplies the zoom by `zoomFactor` and brings the map position under `from` to `to`. */
 export function moveCamera(
   camera: Camera,
@@ -31,11 +37,7 @@ export function moveCamera(
   const appliedFactor = zoom / camera.zoom;
   const panX = to.screenX - (from.screenX - camera.panX) * appliedFactor;
   const panY = to.screenY - (from.screenY - camera.panY) * appliedFactor;
-  return {
-    zoom,
-    panX: clampPan(panX, zoom, viewSize.width),
-    panY: clampPan(panY, zoom, viewSize.height),
-  };
+  return clampCamera({ zoom, panX, panY }, viewSize);
 }
 
 export function measurePointers(pointers: { x: number; y: number }[]): PointerGroup {

@@ -4,7 +4,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { Projection, ViewSize } from '@/domain/camera/projection';
 import type { RingSize } from '@/domain/course/types';
 
-import { fitMap } from '../mapLayout';
+import { fitMap, type FitOptions } from '../mapLayout';
 import { applyCamera, FITTED_CAMERA, isSameCamera, type Camera } from './cameraMath';
 
 export type MapCamera = {
@@ -25,11 +25,11 @@ export type MapCamera = {
 export function useMapCamera(
   { width, length }: RingSize,
   viewSize: ViewSize,
-  isRotated: boolean,
+  fitOptions?: FitOptions,
 ): MapCamera {
   const liveCamera = useSharedValue(FITTED_CAMERA);
   const [settledCamera, setSettledCamera] = useState(FITTED_CAMERA);
-  const fittedProjection = fitMap({ width, length }, viewSize, { isRotated });
+  const fittedProjection = fitMap({ width, length }, viewSize, fitOptions);
 
   function settleCamera(camera: Camera): void {
     setSettledCamera((previous) => (isSameCamera(previous, camera) ? previous : camera));

@@ -41,7 +41,10 @@ function MeasuredCanvas({ viewSize }: { viewSize: ViewSize }): ReactElement {
   const isViewRotated = useEditorStore((state) => state.isViewRotated);
   const toggleViewRotation = useEditorStore((state) => state.toggleViewRotation);
   const description = useMapDescription(course);
-  const camera = useMapCamera(course, viewSize, isViewRotated);
+  const camera = useMapCamera(course, viewSize, {
+    isRotated: isViewRotated,
+    hasCornerButton: true,
+  });
   const scene = useEditorScene(camera.projection);
 
   const [isPanToolActive, setPanToolActive] = useState(false);

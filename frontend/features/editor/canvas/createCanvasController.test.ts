@@ -79,3 +79,22 @@ test('lifting the finger commits a position that no frame has drawn yet', () => 
 
   expect(driver.getState().course.obstacles[0]).toMatchObject({ x: 12, y: 15 });
 });
+
+test('a stroke that the store cancels while the finger is down is not drawn', () => {
+  const driver = createCanvasDriver(course, { mode: 'paths', pathTool: 'judge' });
+  driver.holdDrag({ x: 5, y: 5 }, { x: 15, y: 5 });
+
+  driver.getState().cancelGesture();
+  driver.controller.finishDrag();
+
+  expect(driver.getState().course).toBe(course);
+});
+
+test('drawing on a hidden path shows it', () => {
+  const visiblePaths = { dog: true, judge: false, handler: true };
+  const driver = createCanvasDriver(course, { mode: 'paths', pathTool: 'judge', visiblePaths });
+
+  driver.dragThrough({ x: 5, y: 5 }, { x: 15, y: 5 });
+
+  expect(driver.getState().visiblePaths.judge).toBe(true);
+});

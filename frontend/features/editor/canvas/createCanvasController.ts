@@ -21,7 +21,7 @@ export type CanvasController = {
   /** Turns the press into a drag. Returns false if the drag edits nothing. */
   startDrag: () => boolean;
   updateDrag: (position: ScreenPoint) => void;
-  /** Runs `updateDrag` once per frame with the latest position, so that a slow device never lags. */
+  /** Like `updateDrag`, but at most once per frame where only the latest position matters. */
   scheduleDragUpdate: (position: ScreenPoint) => void;
   finishDrag: () => void;
   /** Reverts a drag in progress and ignores the pointer until its next press. */
@@ -56,15 +56,22 @@ export function createCanvasController(
     if (!press) return false;
     const { point, projection } = press;
     press = null;
+    // This can commit a typed value, so the state is read after it.
+    store.getState().beginGesture();
     const editor = store.getState();
     const gesture = createDragGesture({ editor, projection, playHaptic }, point);
-    if (!gesture) return false;
-    drag = { gesture, projection, initialState: editor };
-    editor.beginGesture();
-    return true;
+    if (gesture) drag = { gesture, projection, initialState: editor };
+    else editor.cancelGesture();
+    return gesture !== null;
+  }
+
+  /** Escape, undo or a change of set ends the store's gesture while the pointer is still down. */
+  function clearAbandonedDrag(): void {
+    if (!store.getState().isGestureActive) clearDrag();
   }
 
   function updateDrag(position: ScreenPoint): void {
+    clearAbandonedDrag();
     if (!drag) return;
     const pointer = unprojectPoint(drag.projection, position);
     feedbackStore.setState({ ...drag.gesture.update(pointer), pointer }, true);
@@ -77,6 +84,10 @@ export function createCanvasController(
 
   function scheduleDragUpdate(position: ScreenPoint): void {
     if (!drag) return;
+    if (drag.gesture.needsEveryPoint) {
+      updateDrag(position);
+      return;
+    }
     if (!pendingPosition) requestAnimationFrame(flushDragUpdate);
     pendingPosition = position;
   }
@@ -88,10 +99,11 @@ export function createCanvasController(
   }
 
   function finishDrag(): void {
-    if (!drag) return;
     flushDragUpdate();
+    clearAbandonedDrag();
+    if (!drag) return;
     store.getState().commitGesture();
-    drag.gesture.finish?.();
+    drag.gesture.finish?.(store.getState().course !== drag.initialState.course);
     clearDrag();
   }
 

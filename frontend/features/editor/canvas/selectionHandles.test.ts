@@ -32,6 +32,19 @@ test.each([
   expect(rotation).toBe(expectedRotation);
 });
 
+test('the rotate handle snaps to the rotation in the underlay', () => {
+  const center = { x: 10, y: 10 };
+  const driver = createCanvasDriver(createNumberedCourse([center]), {
+    selectedIds: [createFixtureId(1)],
+    underlayCourse: createNumberedCourse([{ ...center, rotation: 37 }]),
+  });
+  const handle = driver.locateHandle('rotate');
+
+  driver.dragThrough(handle, rotatePoint(handle, center, 39));
+
+  expect(driver.getState().course.obstacles[0].rotation).toBe(37);
+});
+
 test('the rotate handle of an obstacle at the edge is on the side with room', () => {
   const course = createNumberedCourse([{ x: 10, y: 1.15 }]);
   const driver = createCanvasDriver(course, { selectedIds: [createFixtureId(1)] });

@@ -38,6 +38,24 @@ test('a drag between control points pulls out a selected new point in one undo s
   expect(state.undoStack).toHaveLength(1);
 });
 
+test('a path at the point limit refuses a new point', () => {
+  const points = [
+    ...Array.from({ length: 999 }, (_, index) => ({ x: 1 + index / 200, y: 10 })),
+    { x: 20, y: 10 },
+  ];
+  const fullCourse = {
+    ...course,
+    paths: [{ setNo: 1, kind: 'dog' as const, points, isManual: true }],
+  };
+  const driver = createCanvasDriver(fullCourse, { mode: 'paths' });
+
+  driver.tapPoint({ x: 15, y: 10 });
+  driver.dragThrough({ x: 15, y: 10 }, { x: 15, y: 14 });
+
+  expect(driver.getState().course).toBe(fullCourse);
+  expect(driver.getState().selectedControlPointIndex).toBeNull();
+});
+
 test('a hidden dog path cannot be edited', () => {
   const visiblePaths = { dog: false, judge: true, handler: true };
   const driver = createCanvasDriver(course, { mode: 'paths', visiblePaths });

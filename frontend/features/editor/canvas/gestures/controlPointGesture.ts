@@ -13,10 +13,10 @@ import {
 
 import type { DragGesture, GestureContext } from './types';
 
-/** `course` contains the control point at `index`, which may have just been inserted. */
-type ControlPointTarget = { course: Course; index: number };
+/** A control point, or with `isNew` the position and index at which to insert one. */
+type ControlPointTarget = { point: Point; index: number; isNew: boolean };
 
-/** Picks the control point within reach of `point`, or else inserts one if the path is in reach. */
+/** Picks the control point within reach of `point`, or else the nearest position on the path. */
 function pickControlPoint(
   { editor, projection }: GestureContext,
   point: Point,
@@ -28,23 +28,29 @@ function pickControlPoint(
 
   const touchRadius = getTouchRadius(projection);
   const index = findNearestIndex(controlPoints, point, touchRadius);
-  if (index >= 0) return { course, index };
+  if (index >= 0) return { point: controlPoints[index], index, isNew: false };
 
   const nearest = projectOntoPolyline(point, buildDogPath(course, setNo).points);
   if (nearest.distance > touchRadius) return null;
-  const extendedCourse = insertControlPoint(course, setNo, nearest.point);
-  if (extendedCourse === course) return null;
   return {
-    course: extendedCourse,
+    point: nearest.point,
     index: findControlPointInsertionIndex(course, setNo, nearest.point),
+    isNew: true,
   };
+}
+
+function ensureControlPoint(course: Course, { point, isNew }: ControlPointTarget): Course {
+  return isNew ? insertControlPoint(course, course.activeSet, point) : course;
 }
 
 /** Selects the control point at `point`, or adds one to the path there. */
 export function tapDogPath(context: GestureContext, point: Point): void {
   const { editor, playHaptic } = context;
   const target = pickControlPoint(context, point);
-  if (target && editor.applyEdit(() => target.course)) playHaptic();
+  if (target?.isNew) {
+    if (!editor.applyEdit((course) => ensureControlPoint(course, target))) return;
+    playHaptic();
+  }
   editor.setSelectedControlPointIndex(target?.index ?? null);
 }
 
@@ -56,21 +62,23 @@ export function createControlPointGesture(
   const target = pickControlPoint(context, startPoint);
   if (!target) return null;
   const { editor } = context;
-  const { course, index } = target;
-  const grabOffset = subtractVectors(
-    getDogPathControlPoints(course, course.activeSet)[index],
-    startPoint,
-  );
-  editor.setSelectedControlPointIndex(index);
+  const grabOffset = subtractVectors(target.point, startPoint);
+  editor.setSelectedControlPointIndex(target.index);
 
   return {
     update: (point) => {
-      editor.previewGesture(() =>
-        moveControlPoint(course, course.activeSet, index, addVectors(point, grabOffset)),
+      const position = addVectors(point, grabOffset);
+      editor.previewGesture((course) =>
+        moveControlPoint(
+          ensureControlPoint(course, target),
+          course.activeSet,
+          target.index,
+          position,
+        ),
       );
       return {};
     },
     // A commit that makes the path manual or adds a point clears the selection.
-    finish: () => editor.setSelectedControlPointIndex(index),
+    finish: (hasChanged) => editor.setSelectedControlPointIndex(hasChanged ? target.index : null),
   };
 }

@@ -11,10 +11,14 @@ export function createDrawStrokeGesture(
 ): DragGesture {
   let points = [startPoint];
   return {
+    needsEveryPoint: true,
     update: (point) => {
       points = [...points, point];
       return { trace: { type: kind, points } };
     },
-    finish: () => editor.applyEdit((course) => addStroke(course, course.activeSet, kind, points)),
+    finish: () => {
+      editor.applyEdit((course) => addStroke(course, course.activeSet, kind, points));
+      if (!editor.visiblePaths[kind]) editor.togglePathVisibility(kind);
+    },
   };
 }

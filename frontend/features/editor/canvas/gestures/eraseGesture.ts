@@ -26,6 +26,7 @@ export function createEraseGesture(context: GestureContext, startPoint: Point): 
   let { course } = context.editor;
   let points = [startPoint];
   return {
+    needsEveryPoint: true,
     update: (point) => {
       points = [...points, point].slice(-TRACE_POINT_COUNT);
       course = eraseVisibleStrokes(context, course, points.slice(-2));

@@ -39,5 +39,5 @@ export function createLassoGesture(
     if (enclosedIds.length > 0) playHaptic();
   }
 
-  return { update, finish };
+  return { update, finish, needsEveryPoint: true };
 }

@@ -46,6 +46,14 @@ describe('Select mode', () => {
     expect(driver.getState().selectedIds).toEqual([FIRST_ID, SECOND_ID]);
   });
 
+  test('a missed tap in multi-select keeps the selection', () => {
+    const driver = createCanvasDriver(jumps, { isMultiSelect: true, selectedIds: [FIRST_ID] });
+
+    driver.tapPoint({ x: 30, y: 20 });
+
+    expect(driver.getState().selectedIds).toEqual([FIRST_ID]);
+  });
+
   test('a tap on open ground clears the selection', () => {
     const driver = createCanvasDriver(jumps, { selectedIds: [FIRST_ID] });
 

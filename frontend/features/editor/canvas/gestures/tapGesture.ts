@@ -26,7 +26,7 @@ function tapToSelect(context: GestureContext, point: Point): void {
 
   const nearestId = findNearestObstacle(context, point)?.id;
   if (nearestId === undefined) {
-    editor.clearSelection();
+    if (!editor.isMultiSelect) editor.clearSelection();
   } else if (editor.isMultiSelect) {
     editor.toggleSelectedId(nearestId);
   } else {

@@ -20,8 +20,10 @@ export type DragFeedback = { trace?: Trace; readout?: Readout; handle?: Selectio
 export type DragGesture = {
   /** Previews the result of the finger being at `point`. */
   update: (point: Point) => DragFeedback;
-  /** Runs after the finger has lifted and the preview is committed. */
-  finish?: () => void;
+  /** Runs after the finger has lifted. `hasChanged` is true if the preview changed the course. */
+  finish?: (hasChanged: boolean) => void;
+  /** True if the result depends on the finger's whole route, not just on its last position. */
+  needsEveryPoint?: boolean;
 };
 
 export type GestureContext = {

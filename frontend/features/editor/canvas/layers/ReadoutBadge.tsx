@@ -26,7 +26,7 @@ function formatReadout(readout: Readout, texts: MapTexts, units: Units): string 
     case 'length':
       return `${texts.formatLength(readout.metres)} ${units}`;
     case 'angle':
-      return `${readout.degrees}°`;
+      return `${Math.round(readout.degrees)}°`;
   }
 }
 
