@@ -91,6 +91,8 @@ export type DesktopInput = {
   /** Reports keys pressed outside text fields and modals. `listener` returns true to consume one. */
   subscribeToKeys: (listener: (keyPress: KeyPress) => boolean) => Unsubscribe;
   subscribeToWheel: (view: View, listener: (movement: WheelMovement) => void) => Unsubscribe;
+  /** True if Shift, Control or Command was held when a pointer last went down. */
+  isSelectionModifierHeld: () => boolean;
 };
 
 /** The platform's date picker. It is open while mounted. Dates are `YYYY-MM-DD`. */
@@ -120,6 +122,8 @@ export type Services = {
   datePicker: DatePicker;
   /** Null on a phone or tablet app, which has no mouse wheel or keyboard shortcuts. */
   desktopInput: DesktopInput | null;
+  /** False in a browser, where every view of a screen under another one has the size 0. */
+  laysOutCoveredScreens: boolean;
   createId: () => string;
   /** BCP 47 tags, most preferred first. */
   getDeviceLocales: () => string[];

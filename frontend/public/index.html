@@ -24,7 +24,8 @@
       #root:empty {
         background: url('/icon.png') center / 112px no-repeat;
       }
-      :focus-visible {
+      /* With no specificity, a control that draws its own focus state can turn this off. */
+      :where(:focus-visible) {
         outline: 3px solid #1f6fa8;
         outline-offset: -1px;
       }

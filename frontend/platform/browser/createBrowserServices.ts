@@ -24,6 +24,7 @@ export function createBrowserServices(storage: KeyValueStorage): Services {
     clipboard,
     datePicker: { presentation: 'inline', Component: BrowserDatePicker },
     desktopInput,
+    laysOutCoveredScreens: false,
     createId,
     getDeviceLocales: () => [...navigator.languages],
     setPageLanguage,

@@ -27,7 +27,19 @@ function getDeltaInPixels(event: WheelEvent): number {
   return Math.sign(event.deltaY) * Math.min(Math.abs(event.deltaY) * factor, MAX_DELTA_PIXELS);
 }
 
+// Gesture handler events carry no modifier keys, so they are recorded before a gesture starts.
+let wasSelectionModifierHeld = false;
+window.addEventListener(
+  'pointerdown',
+  (event) => {
+    wasSelectionModifierHeld = event.shiftKey || event.ctrlKey || event.metaKey;
+  },
+  { capture: true },
+);
+
 export const desktopInput: DesktopInput = {
+  isSelectionModifierHeld: () => wasSelectionModifierHeld,
+
   subscribeToKeys(listener) {
     function handleKeyDown(event: KeyboardEvent): void {
       if (isKeyHandledByPage(event)) return;

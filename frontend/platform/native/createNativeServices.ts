@@ -32,6 +32,7 @@ export function createNativeServices(): Services {
       Component: NativeDatePicker,
     },
     desktopInput: null,
+    laysOutCoveredScreens: true,
     createId: randomUUID,
     getDeviceLocales: () => getLocales().map((locale) => locale.languageTag),
     setPageLanguage: () => undefined,
