@@ -45,6 +45,9 @@ class Device:
         response = self.send("PUT", f"/courses/{course['id']}/shares/{kind}")
         return response.raise_for_status().json()["token"]
 
+    def revoke_share_link(self, course, kind="full"):
+        self.send("DELETE", f"/courses/{course['id']}/shares/{kind}").raise_for_status()
+
     def change_password(self, current_password=PASSWORD):
         body = {"currentPassword": current_password, "newPassword": "new password"}
         return self.send("POST", "/account/password", json=body)
