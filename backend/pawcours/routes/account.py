@@ -31,9 +31,8 @@ async def get_account(user: CurrentUser) -> User:
 
 
 @router.patch("")
-async def update_account(body: AccountUpdateRequest, user: CurrentUser, session: Session) -> User:
-    await accounts.update_preferences(session, user, body)
-    return User.model_validate(user)
+async def update_account(body: AccountUpdateRequest, claims: Claims, session: Session) -> User:
+    return User.model_validate(await accounts.update_preferences(session, claims.user_id, body))
 
 
 @router.post("/password", status_code=204, responses=declare_errors(403, 429))

@@ -30,15 +30,17 @@ async def create_user(
     return user
 
 
-async def get_user(session: AsyncSession, user_id: UUID) -> UserRow:
-    user = await session.get(UserRow, user_id)
+async def get_user(session: AsyncSession, user_id: UUID, *, for_update: bool = False) -> UserRow:
+    user = await session.get(UserRow, user_id, with_for_update=for_update)
     if user is None:
         raise InvalidTokenError
     return user
 
 
 async def find_user_by_email(session: AsyncSession, email: str) -> UserRow | None:
-    return (await session.scalars(select(UserRow).where(UserRow.email == email))).first()
+    """Return the user, whose deletion is then blocked until the caller commits."""
+    query = select(UserRow).filter_by(email=email).with_for_update(read=True, key_share=True)
+    return (await session.scalars(query)).first()
 
 
 async def authenticate_user(
@@ -59,11 +61,13 @@ async def authenticate_user(
 
 
 async def update_preferences(
-    session: AsyncSession, user: UserRow, request: AccountUpdateRequest
-) -> None:
+    session: AsyncSession, user_id: UUID, request: AccountUpdateRequest
+) -> UserRow:
+    user = await get_user(session, user_id, for_update=True)
     user.units = request.units or user.units
     user.language = request.language or user.language
     await session.commit()
+    return user
 
 
 async def replace_password(
