@@ -1,8 +1,17 @@
 """Settings, read from environment variables of the same name in upper case."""
 
-from typing import Literal
+from email.utils import parseaddr
+from typing import Literal, Self
 
-from pydantic import DirectoryPath, Field, HttpUrl, PositiveInt, SecretStr, field_validator
+from pydantic import (
+    DirectoryPath,
+    Field,
+    HttpUrl,
+    PositiveInt,
+    SecretStr,
+    field_validator,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 DATABASE_URL_PATTERN = r"^postgres(ql)?(\+psycopg)?://"
@@ -53,3 +62,16 @@ class SmtpSettings(EnvironmentSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: str | None = Field(default=None, repr=False)
+
+    @field_validator("mail_from")
+    @classmethod
+    def validate_sender(cls, mail_from: str) -> str:
+        if "@" not in parseaddr(mail_from)[1]:
+            raise ValueError("MAIL_FROM must contain an email address")
+        return mail_from
+
+    @model_validator(mode="after")
+    def validate_credentials(self) -> Self:
+        if (self.smtp_username is None) != (self.smtp_password is None):
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
+        return self

@@ -5,6 +5,7 @@ from typing import Protocol
 
 import aiosmtplib
 
+from pawcours.mail.addresses import encode_email
 from pawcours.settings import SmtpSettings
 
 
@@ -26,7 +27,7 @@ class SmtpMailer:
     async def send_mail(self, mail: Mail) -> None:
         message = EmailMessage()
         message["From"] = self.settings.mail_from
-        message["To"] = mail.recipient
+        message["To"] = encode_email(mail.recipient)
         message["Subject"] = mail.subject
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)

@@ -26,7 +26,7 @@ RESET_TEMPLATES = {
     ),
     Language.FRENCH: ResetTemplate(
         "Réinitialisez votre mot de passe Pawcours",
-        "Ouvrez ce lien pour choisir un nouveau mot de passe pour votre compte Pawcours :",
+        "Ouvrez ce lien pour choisir un nouveau mot de passe pour votre compte Pawcours\u00a0:",
         "Ce lien est à usage unique et reste valable {minutes} minutes.",
         "Si vous n'avez rien demandé, ignorez cet e-mail. Votre mot de passe reste inchangé.",
     ),

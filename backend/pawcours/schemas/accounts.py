@@ -1,20 +1,18 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import ConfigDict, StringConstraints
+from pydantic import AfterValidator, ConfigDict, Field, StringConstraints
 from pydantic.json_schema import SkipJsonSchema
 
+from pawcours.mail.addresses import normalize_email
 from pawcours.schemas.base import ApiModel, Text, Timestamp
 from pawcours.schemas.enums import Language, Units
 
-# The HTML standard's definition of a valid address, which the app's forms also use.
-DOMAIN_LABEL_PATTERN = r"[a-zA-Z0-9](?:[a-zA-Z0-9-]{0,61}[a-zA-Z0-9])?"
-LOCAL_PART_PATTERN = r"[a-zA-Z0-9.!#$%&'*+/=?^_`{|}~-]+"
-EMAIL_PATTERN = rf"^{LOCAL_PART_PATTERN}@{DOMAIN_LABEL_PATTERN}(?:\.{DOMAIN_LABEL_PATTERN})*$"
-
 Email = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, to_lower=True, max_length=254, pattern=EMAIL_PATTERN),
+    StringConstraints(max_length=254),
+    AfterValidator(normalize_email),
+    Field(json_schema_extra={"format": "email"}),
 ]
 Password = Annotated[Text, StringConstraints(max_length=1024)]
 NewPassword = Annotated[Password, StringConstraints(min_length=8)]

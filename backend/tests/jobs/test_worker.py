@@ -1,44 +1,22 @@
-"""Runs a real Celery worker on Redis, with a local SMTP server."""
+"""Runs a real Celery worker on Redis, with a local SMTP server that requires STARTTLS."""
 
-import email
-import email.policy
 from uuid import uuid4
 
 import pytest
-from aiosmtpd.controller import Controller
 from redis import Redis
 
-from dev.processes import LOOPBACK_HOST, find_free_port, run_module, wait_until
+from dev.processes import run_module
 from pawcours.jobs.celery_queue import CeleryJobQueue
 from pawcours.settings import BrokerSettings
 from tests.support.devices import register_device
 from tests.support.password_resets import confirm_reset, extract_reset_token, request_reset
-
-
-class SmtpHandler:
-    def __init__(self):
-        self.messages_by_recipient = {}
-        self.pending_failure_count = 0
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
-        if self.pending_failure_count > 0:
-            self.pending_failure_count -= 1
-            return "451 Try again later"
-        message = email.message_from_bytes(envelope.content, policy=email.policy.default)
-        self.messages_by_recipient[envelope.rcpt_tos[0]] = message
-        return "250 OK"
-
-    def wait_for_message(self, recipient):
-        wait_until(lambda: recipient in self.messages_by_recipient)
-        return self.messages_by_recipient[recipient]
+from tests.support.smtp import CERTIFICATE_AUTHORITY, SMTP_PASSWORD, SMTP_USERNAME, run_smtp_server
 
 
 @pytest.fixture(scope="module")
 def smtp_server():
-    controller = Controller(SmtpHandler(), LOOPBACK_HOST, find_free_port(), ready_timeout=60)
-    controller.start()
-    yield controller
-    controller.stop()
+    with run_smtp_server() as server:
+        yield server
 
 
 @pytest.fixture(scope="module")
@@ -53,6 +31,8 @@ def broker_settings():
 
 @pytest.fixture(scope="module")
 def worker_log_file(settings, broker_settings, smtp_server, tmp_path_factory):
+    certificate_file = tmp_path_factory.mktemp("certificates") / "authority.pem"
+    CERTIFICATE_AUTHORITY.cert_pem.write_to_path(certificate_file)
     environment = {
         "DATABASE_URL": settings.database_url,
         "PUBLIC_BASE_URL": str(settings.public_base_url),
@@ -60,8 +40,10 @@ def worker_log_file(settings, broker_settings, smtp_server, tmp_path_factory):
         "MAIL_FROM": "Pawcours <no-reply@pawcours.example>",
         "SMTP_HOST": smtp_server.hostname,
         "SMTP_PORT": str(smtp_server.port),
-        "SMTP_SECURITY": "none",
-        "SMTP_USERNAME": "",
+        "SMTP_SECURITY": "starttls",
+        "SMTP_USERNAME": SMTP_USERNAME,
+        "SMTP_PASSWORD": SMTP_PASSWORD,
+        "SSL_CERT_FILE": str(certificate_file),
     }
     arguments = ["celery", "--app=pawcours.worker", "worker", "--pool=solo", "--loglevel=INFO"]
     log_file = tmp_path_factory.mktemp("logs") / "worker.log"
@@ -92,9 +74,10 @@ def test_mail_is_retried_after_an_smtp_failure(celery_client, smtp_server):
     assert message["Subject"] == "Setze dein Pawcours-Passwort zurück"
 
 
-def test_worker_log_does_not_contain_the_token(celery_client, smtp_server, device, worker_log_file):
+def test_worker_log_contains_no_secret(celery_client, smtp_server, device, worker_log_file):
     request_reset(celery_client, device.email)
 
     token = extract_reset_token(smtp_server.handler.wait_for_message(device.email).get_content())
 
-    assert token not in worker_log_file.read_text()
+    log = worker_log_file.read_text()
+    assert [secret for secret in (token, SMTP_PASSWORD) if secret in log] == []

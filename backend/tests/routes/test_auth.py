@@ -46,7 +46,17 @@ def test_registration_refuses_a_taken_email_in_another_case(client, device):
 
 
 @pytest.mark.parametrize(
-    ("field", "value"), [("email", "no-at-sign"), ("password", "1234567"), ("language", "sv")]
+    ("field", "value"),
+    [
+        ("email", "no-at-sign"),
+        ("email", "kim@"),
+        ("email", "kim@example..com"),
+        ("email", "kim@example.com,other.example"),
+        ("email", "kim@example.com\r\nSubject: other"),
+        ("email", "=?utf-8?q?kim=40other.example=2c?=x@example.com"),
+        ("password", "1234567"),
+        ("language", "sv"),
+    ],
 )
 def test_registration_names_the_invalid_field(client, field, value):
     response = post_registration(client, **{field: value})
@@ -79,14 +89,25 @@ def test_password_characters_after_byte_72_are_checked(client):
     assert post_login(client, device.email, "x" * 72 + "b").status_code == 401
 
 
-def test_password_and_refresh_token_are_stored_hashed(device, database):
-    stored_row = database.execute(
-        "SELECT * FROM users JOIN refresh_tokens ON user_id = users.id WHERE user_id = %s",
-        [device.user_id],
-    ).fetchone()
+def test_password_matches_in_another_unicode_form(client):
+    device = register_device(client, password="bl\u00e5b\u00e6rgr\u00f8d")
 
-    assert PASSWORD not in stored_row
-    assert device.refresh_token not in stored_row
+    assert post_login(client, device.email, "bla\u030ab\u00e6rgr\u00f8d").status_code == 200
+
+
+def test_longest_password_is_accepted_when_normalization_triples_its_length(client):
+    assert post_registration(client, password="\U0001d160" * 1024).status_code == 201
+
+
+@pytest.mark.usefixtures("device")
+def test_password_is_stored_hashed(database):
+    assert PASSWORD not in str(database.execute("SELECT * FROM users").fetchall())
+
+
+def test_refresh_token_is_stored_hashed(device, database):
+    rows = database.execute("SELECT * FROM refresh_tokens").fetchall()
+
+    assert device.refresh_token not in str(rows)
 
 
 def test_refresh_returns_a_valid_access_token(device):
