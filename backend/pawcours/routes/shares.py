@@ -42,6 +42,7 @@ async def get_share(share: Share) -> FullShare | CrewShare:
     response_class=Response,
     responses={200: PNG_CONTENT, 307: {"description": "Redirect to the app icon"}},
 )
+@router.head("/preview.png", include_in_schema=False)
 async def get_share_preview(share: Share, context: Context, session: Session) -> Response:
     """Return the thumbnail. It shows the sequence, so a crew link gets the app icon instead."""
     if share.kind is ShareKind.FULL:

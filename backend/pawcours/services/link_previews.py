@@ -9,7 +9,7 @@ from pawcours.settings import SiteSettings
 
 APP_ICON_PATH = "/icon.png"
 
-DEFAULT_TAGS_PATTERN = re.compile(r'<title>.*?</title>|<meta\s+property="og:[^>]*>', re.DOTALL)
+TITLE_PATTERN = re.compile(r"<title>.*?</title>", re.DOTALL)
 
 
 def insert_preview_tags(html: str, settings: SiteSettings, token: str, share: SharedCourse) -> str:
@@ -31,4 +31,4 @@ def insert_preview_tags(html: str, settings: SiteSettings, token: str, share: Sh
             for key, value in properties.items()
         ),
     ]
-    return DEFAULT_TAGS_PATTERN.sub("", html).replace("</head>", "".join(tags) + "</head>", 1)
+    return TITLE_PATTERN.sub("", html).replace("</head>", "".join(tags) + "</head>", 1)

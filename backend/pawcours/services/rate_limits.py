@@ -4,6 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum, auto
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 
 from sqlalchemy import case, delete, func
 from sqlalchemy.dialects.postgresql import insert
@@ -16,6 +17,7 @@ from pawcours.services.opaque_tokens import hash_token
 from pawcours.settings import ApiSettings
 
 WINDOW = timedelta(minutes=15)
+IPV6_PREFIX_LENGTH = 64
 
 
 class Action(StrEnum):
@@ -33,7 +35,7 @@ class RateLimiter:
     client_address: str
 
     async def count_address_attempt(self, action: Action) -> None:
-        key_hash = hash_key(action, self.client_address)
+        key_hash = hash_key(action, get_client_network(self.client_address))
         await self._count_attempt(key_hash, self.settings.rate_limit_per_address)
 
     async def count_account_attempt(self, action: Action, email: str) -> None:
@@ -67,6 +69,16 @@ class RateLimiter:
                 f"more than {limit} attempts; retry in {retry_delay_seconds} s",
                 headers={"Retry-After": str(retry_delay_seconds)},
             )
+
+
+def get_client_network(address: str) -> str:
+    """Reduce an IPv6 address to its prefix, within which a client can choose any address."""
+    try:
+        ipv6_address = IPv6Address(address)
+    except AddressValueError:
+        return address
+    network = IPv6Network((int(ipv6_address), IPV6_PREFIX_LENGTH), strict=False)
+    return str(ipv6_address.ipv4_mapped or network)
 
 
 def hash_key(action: Action, subject: str) -> str:

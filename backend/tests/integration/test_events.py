@@ -56,11 +56,19 @@ def test_write_of_another_user_is_not_announced(socket, device, other_user_devic
     assert_no_pending_event(socket, device)
 
 
-def test_conflict_and_thumbnail_are_not_announced(socket, device):
+def test_conflict_is_not_announced(socket, device):
     course = device.create_course()
     receive_type(socket)
 
     device.put_course(course, baseVersion=0)
+
+    assert_no_pending_event(socket, device)
+
+
+def test_thumbnail_is_not_announced(socket, device):
+    course = device.create_course()
+    receive_type(socket)
+
     device.put_thumbnail(course, build_image())
 
     assert_no_pending_event(socket, device)

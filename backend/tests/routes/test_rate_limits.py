@@ -32,12 +32,23 @@ def test_requests_are_limited_per_address(create_client, send_request, expected_
     assert statuses == [expected_status, expected_status, 429]
 
 
-def test_limit_of_one_address_does_not_affect_another(create_client):
-    post_registration(create_client(address="first", rate_limit_per_address=1))
+@pytest.mark.parametrize(
+    ("first_address", "second_address", "expected_status"),
+    [
+        ("192.0.2.1", "192.0.2.2", 201),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 201),
+        ("2001:db8:0:1::1", "2001:db8:0:2::1", 201),
+        ("2001:db8:0:1::1", "2001:db8:0:1::2", 429),
+    ],
+)
+def test_addresses_share_a_limit_only_within_an_ipv6_prefix(
+    create_client, first_address, second_address, expected_status
+):
+    post_registration(create_client(address=first_address, rate_limit_per_address=1))
 
-    response = post_registration(create_client(address="second", rate_limit_per_address=1))
+    response = post_registration(create_client(address=second_address, rate_limit_per_address=1))
 
-    assert response.status_code == 201
+    assert response.status_code == expected_status
 
 
 def test_failed_logins_of_an_account_add_up_across_addresses_and_instances(create_client, device):

@@ -1,6 +1,8 @@
 from unittest.mock import ANY
 from uuid import uuid4
 
+import pytest
+
 from tests.support.courses import DELETED_AT, build_course, build_image, build_number_set
 from tests.support.devices import get_error
 
@@ -58,15 +60,29 @@ def test_shared_course_is_not_cached(client, device, course):
     assert response.headers["Cache-Control"] == "no-store"
 
 
-def test_revocation_ends_only_the_link_of_that_kind(client, device, course):
-    full_token = device.create_share_token(course, "full")
+@pytest.mark.parametrize("path", ["/shares/{token}", "/shares/{token}/preview.png"])
+def test_revocation_ends_the_link(client, device, course, path):
+    token = device.create_share_token(course)
+
+    device.revoke_share_link(course)
+
+    assert get_error(client.get(path.format(token=token))) == (404, "share_not_found")
+
+
+def test_revocation_keeps_the_link_of_the_other_kind(client, device, course):
+    device.create_share_token(course, "full")
     crew_token = device.create_share_token(course, "crew")
 
-    device.send("DELETE", f"/courses/{course['id']}/shares/full")
+    device.revoke_share_link(course, "full")
 
-    assert get_error(client.get(f"/shares/{full_token}")) == (404, "share_not_found")
-    assert client.get(f"/shares/{full_token}/preview.png").status_code == 404
     assert client.get(f"/shares/{crew_token}").status_code == 200
+
+
+def test_link_created_after_a_revocation_has_a_new_token(device, course):
+    revoked_token = device.create_share_token(course)
+    device.revoke_share_link(course)
+
+    assert device.create_share_token(course) != revoked_token
 
 
 def test_course_deletion_ends_the_link(client, device, course):
@@ -104,6 +120,14 @@ def test_preview_of_a_full_link_is_the_thumbnail(client, device, course):
     response = client.get(f"/shares/{device.create_share_token(course)}/preview.png")
 
     assert response.content == build_image()
+
+
+def test_preview_answers_a_head_request(client, device, course):
+    device.put_thumbnail(course, build_image())
+
+    response = client.head(f"/shares/{device.create_share_token(course)}/preview.png")
+
+    assert response.headers["Content-Type"] == "image/png"
 
 
 def test_preview_without_a_thumbnail_is_the_app_icon(client, device, course):
