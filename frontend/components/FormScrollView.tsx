@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
+import FieldScrollView from './FieldScrollView';
+import { useHasRoomForBars } from './useHasRoomForBars';
 import { useLayout } from './useLayout';
 
 type Props = {
@@ -13,16 +15,16 @@ type Props = {
 
 export default function FormScrollView({ children, footer }: Props): ReactElement {
   const { isTablet } = useLayout();
+  const hasRoomForBars = useHasRoomForBars();
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FieldScrollView
         style={isTablet && Boolean(footer) && styles.contentHeight}
         contentContainerStyle={styles.content}
       >
         {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </FieldScrollView>
+      {footer && hasRoomForBars ? <View style={styles.footer}>{footer}</View> : null}
     </>
   );
 }

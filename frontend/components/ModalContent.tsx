@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
+import FieldScrollView from './FieldScrollView';
 import TitleBar from './TitleBar';
+import { useHasRoomForBars } from './useHasRoomForBars';
 
 export type ModalContentProps = {
   title: string;
@@ -22,21 +24,18 @@ export default function ModalContent({
   footer,
   isScrollable = true,
 }: ModalContentProps): ReactElement {
+  const hasRoomForBars = useHasRoomForBars();
   return (
     <>
-      <TitleBar title={title} onClose={onClose} />
+      {hasRoomForBars && <TitleBar title={title} onClose={onClose} />}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
+        <FieldScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </FieldScrollView>
       ) : (
         children
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer && hasRoomForBars ? <View style={styles.footer}>{footer}</View> : null}
     </>
   );
 }

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -9,6 +10,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '@/constants/theme';
 
@@ -18,12 +20,17 @@ type Props = {
   title: string;
   onClose: () => void;
   children: ReactNode;
-  /** Positions `children` in the area above the keyboard. */
+  /** Positions `children` in the area above the keyboard. The caller pads the bottom inset. */
   style: StyleProp<ViewStyle>;
 };
 
 /** The backdrop and keyboard handling shared by `Sheet` and `Dialog`. */
 export default function ModalFrame({ title, onClose, children, style }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     // iOS cannot present a modal while another animates out, so the native animation stays off.
     <Modal
@@ -36,8 +43,12 @@ export default function ModalFrame({ title, onClose, children, style }: Props): 
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={[styles.fill, style]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.fill}
+        >
+          <View collapsable={false} onAccessibilityEscape={onClose} style={[styles.fill, style]}>
             <Pressable
               aria-hidden
               tabIndex={-1}

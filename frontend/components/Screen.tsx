@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS } from '@/constants/theme';
 
@@ -8,22 +8,21 @@ type Props = {
   children: ReactNode;
   /** Centres the content in a column no wider than this. */
   maxWidth?: number;
-  /** The edges kept clear of system bars. Defaults to all four. */
-  edges?: readonly Edge[];
   /** Shrinks the content to the area above the keyboard. */
   avoidsKeyboard?: boolean;
 };
 
-export default function Screen({
-  children,
-  maxWidth,
-  edges,
-  avoidsKeyboard = true,
-}: Props): ReactElement {
+export default function Screen({ children, maxWidth, avoidsKeyboard = true }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" enabled={avoidsKeyboard} style={styles.screen}>
-      <SafeAreaView edges={edges} style={styles.safeArea}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={avoidsKeyboard}
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <SafeAreaView style={styles.safeArea}>
         <View role="main" style={[styles.content, { maxWidth }]}>
           {children}
         </View>

@@ -7,6 +7,7 @@ import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { useGoBack } from './useGoBack';
+import { useHasRoomForBars } from './useHasRoomForBars';
 import { usePageTitle } from './usePageTitle';
 
 type Props = {
@@ -19,10 +20,17 @@ type Props = {
   children?: ReactNode;
 };
 
-export default function ScreenHeader({ title, subtitle, onBack, children }: Props): ReactElement {
+export default function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  children,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const hasRoomForBars = useHasRoomForBars();
   usePageTitle(title);
+  if (!hasRoomForBars) return null;
 
   return (
     <View style={styles.header}>

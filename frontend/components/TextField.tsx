@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   TextInput,
@@ -47,6 +48,7 @@ export default function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={style}>
@@ -56,6 +58,10 @@ export default function TextField({
         <TextInput
           aria-label={label}
           disableFullscreenUI
+          // The iOS decimal pad has no return key. This label adds a bar with one.
+          inputAccessoryViewButtonLabel={
+            inputProps.inputMode === 'decimal' ? t('common.done') : undefined
+          }
           maxFontSizeMultiplier={MAX_FONT_SCALE.content}
           placeholderTextColor={COLORS.textSecondary}
           onFocus={(event) => {

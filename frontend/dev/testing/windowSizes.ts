@@ -2,6 +2,7 @@ import { Dimensions } from 'react-native';
 
 export const WINDOW_SIZES = {
   phone: { width: 390, height: 844 },
+  landscapePhone: { width: 844, height: 390 },
   tablet: { width: 1180, height: 820 },
 };
 

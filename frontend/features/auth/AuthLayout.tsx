@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import FieldScrollView from '@/components/FieldScrollView';
 import RisingView from '@/components/RisingView';
 import { useLayout } from '@/components/useLayout';
 import { usePageTitle } from '@/components/usePageTitle';
@@ -27,8 +28,7 @@ export default function AuthLayout({ pageTitle, children }: Props): ReactElement
           distance={isLandscape ? 0 : 140}
           style={[styles.card, isLandscape ? styles.sideCard : styles.bottomCard]}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <FieldScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={[
               styles.cardContent,
@@ -39,7 +39,7 @@ export default function AuthLayout({ pageTitle, children }: Props): ReactElement
             ]}
           >
             <View style={styles.form}>{children}</View>
-          </ScrollView>
+          </FieldScrollView>
         </RisingView>
       </View>
     </KeyboardAvoidingView>
