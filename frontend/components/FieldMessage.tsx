@@ -5,11 +5,13 @@ import { SPACING } from '@/constants/theme';
 
 import AppText from './AppText';
 import Icon from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = { error?: string; hint?: string };
 
 /** The line under a field: its error if it has one, otherwise its hint. */
 export default function FieldMessage({ error, hint }: Props): ReactElement | null {
+  useAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <View style={styles.row}>

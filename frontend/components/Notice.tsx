@@ -7,6 +7,7 @@ import AppText from './AppText';
 import Button from './Button';
 import Icon, { type IconName } from './Icon';
 import { TONE_COLORS, type Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = {
   message: string;
@@ -28,6 +29,7 @@ export default function Notice({
 }: Props): ReactElement {
   const { foreground, background } = TONE_COLORS[tone];
   const isError = tone === 'danger';
+  useAnnouncement(isError ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: COLORS[background] }, style]}>
       <Icon
@@ -35,7 +37,7 @@ export default function Notice({
         size={20}
         color={foreground}
       />
-      <View aria-live="polite" style={styles.content}>
+      <View aria-live={isError ? undefined : 'polite'} style={styles.content}>
         <AppText role={isError ? 'alert' : undefined} variant="caption" color={foreground}>
           {message}
         </AppText>
