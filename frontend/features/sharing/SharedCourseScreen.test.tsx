@@ -148,3 +148,35 @@ test('Build mode opens after the connection is lost', async () => {
 
   expect(screen.getByText('5.0 m from 1')).toBeOnTheScreen();
 });
+
+test('a link that has loaded once opens offline after a restart', async () => {
+  const share = seedShare('crew');
+  await renderApp({ ...share, isSignedIn: false });
+  screen.unmount();
+  share.services.setOnline(false);
+
+  await renderApp({ ...share, isSignedIn: false });
+
+  expect(await screen.findByRole('heading', { name: 'Spring Cup' })).toBeOnTheScreen();
+  expect(screen.getByText(/as it was last loaded/)).toBeOnTheScreen();
+});
+
+test('opening a link that is no longer shared removes its course from the device', async () => {
+  const share = seedShare('full');
+  await renderApp({ ...share, isSignedIn: false });
+  screen.unmount();
+  share.server.seedCourses(share.ownerId, [{ ...COURSE, deletedAt: '2027-01-01T10:00:00.000Z' }]);
+
+  await renderApp({ ...share, isSignedIn: false });
+
+  expect([...share.services.storedItems.values()].join()).not.toContain('Spring Cup');
+});
+
+test('a link opens while storage is full', async () => {
+  const share = seedShare('full');
+  share.services.setStorageFull(true);
+
+  await renderApp({ ...share, isSignedIn: false });
+
+  expect(screen.getByRole('heading', { name: 'Spring Cup' })).toBeOnTheScreen();
+});

@@ -49,7 +49,6 @@ export default function SharedCourseScreen({
     );
   }
 
-  // A course that has loaded stays on screen when a later request fails, as it does with no signal.
   if (share === undefined) {
     return (
       <MessageScreen

@@ -10,7 +10,7 @@ import { useSession } from '@/features/auth/session/hooks';
 import { describeCourseClass } from '@/features/courses/describeCourseClass';
 import LanguageSheet from '@/features/settings/LanguageSheet';
 
-import type { SharedCourse } from './useSharedCourse';
+import type { SharedCourse } from './loadSharedCourse';
 
 type Props = { share: SharedCourse };
 

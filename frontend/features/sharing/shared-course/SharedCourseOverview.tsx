@@ -14,11 +14,11 @@ import MeasuringProvider from '@/features/build/measuring/MeasuringProvider';
 import CourseFacts from '@/features/sharing/CourseFacts';
 
 import EquipmentSummary from './EquipmentSummary';
+import type { SharedCourse } from './loadSharedCourse';
 import NumberSetTabs from './NumberSetTabs';
 import PathSwitches from './PathSwitches';
 import SaveCopyButton from './SaveCopyButton';
 import SharedCourseHeader from './SharedCourseHeader';
-import type { SharedCourse } from './useSharedCourse';
 
 /** A phone's header truncates a longer title, so the details repeat it in full. */
 const MAX_HEADER_TITLE_LENGTH = 20;
@@ -31,7 +31,7 @@ export default function SharedCourseOverview({
   onOpenBuildView,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { kind, course } = share;
+  const { kind, course, isStale } = share;
   const [selectedSetNo, setSelectedSetNo] = useState(course.activeSet);
   const [visiblePaths, setVisiblePaths] = useState({ dog: true, handler: true, judge: true });
   const setNumbers = listSetNumbers(course);
@@ -50,6 +50,7 @@ export default function SharedCourseOverview({
       }
     >
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {isStale && <Notice icon="cloud-offline-outline" message={t('sharing.page.stale')} />}
         {kind === 'crew' && (
           <Notice icon="eye-off-outline" message={t('sharing.page.layoutOnly')} />
         )}
