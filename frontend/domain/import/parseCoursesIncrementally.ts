@@ -2,14 +2,14 @@ import type { Course } from '@/domain/course/types';
 
 import { isCourseFile, readCourseFile } from './course-file/readCourseFile';
 import { ImportRefusedError } from './ImportRefusedError';
-import { assertFileSize } from './sizeLimits';
+import { assertFileByteCount } from './sizeLimits';
 import { readSmarterAgilityText } from './smarter-agility/readSmarterAgilityText';
 import type { CourseImport, CourseSource, ImportOptions, ImportWarning } from './types';
 
 export type ImportProgress = { completedCount: number; totalCount: number };
 
 function findCourseSources(text: string, options: ImportOptions): CourseSource[] {
-  assertFileSize(text.length);
+  assertFileByteCount(text.length);
   if (text.trim() === '') throw new ImportRefusedError({ code: 'emptyText' });
   if (isCourseFile(text)) return readCourseFile(text);
 

@@ -3,7 +3,7 @@ import {
   parseCoursesIncrementally,
   type ImportProgress,
 } from '@/domain/import/parseCoursesIncrementally';
-import { assertFileSize } from '@/domain/import/sizeLimits';
+import { assertFileByteCount } from '@/domain/import/sizeLimits';
 import type { CourseImport, ImportOptions } from '@/domain/import/types';
 import type { PickedFile } from '@/platform/services';
 
@@ -17,7 +17,7 @@ function yieldToRenderer(): Promise<void> {
 }
 
 async function readFileText(file: PickedFile): Promise<string> {
-  assertFileSize(file.byteCount);
+  assertFileByteCount(file.byteCount);
   try {
     return await file.readText();
   } catch {

@@ -9,8 +9,6 @@ import { OBSTACLE_KINDS } from '@/domain/obstacles/obstacleSpecs';
 import { RULE_SET_IDS } from '@/domain/rules/ruleSets';
 import { RULE_VALUE_RANGES } from '@/domain/rules/ruleValueRanges';
 
-import { normalizeTimestamp } from './normalizeTimestamp';
-
 const MIN_RING_SIDE_METRES = 9.144;
 /** With the `u` flag, the range matches only unpaired surrogates. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
@@ -44,6 +42,16 @@ const PROPERTY_TEXT_SCHEMA = createTextSchema(0, COURSE_LIMITS.textLength);
 const COORDINATE_SCHEMA = createNumberSchema(-100, 200);
 const SET_NO_SCHEMA = createPositiveIntegerSchema(COURSE_LIMITS.numberSetCount);
 
+/** Gives the `toISOString` form, because the course list compares timestamps as strings. */
+const TIMESTAMP_SCHEMA = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.toDate(),
+  v.minValue(new Date('0001-01-01')),
+  v.maxValue(new Date('9999-12-31')),
+  v.transform((date) => date.toISOString()),
+);
+
 const OBSTACLE_SCHEMA = v.strictObject({
   id: IDENTIFIER_SCHEMA,
   kind: v.picklist(OBSTACLE_KINDS),
@@ -73,7 +81,10 @@ const NUMBER_SET_SCHEMA = v.strictObject({
 const PATH_SCHEMA = v.strictObject({
   setNo: SET_NO_SCHEMA,
   kind: v.picklist(['dog', 'judge', 'handler']),
-  points: v.array(v.strictObject({ x: COORDINATE_SCHEMA, y: COORDINATE_SCHEMA })),
+  points: v.pipe(
+    v.array(v.strictObject({ x: COORDINATE_SCHEMA, y: COORDINATE_SCHEMA })),
+    v.maxLength(COURSE_LIMITS.pointsPerPathKind),
+  ),
   isManual: v.boolean(),
 });
 
@@ -88,8 +99,11 @@ const RULES_SCHEMA = v.strictObject({
 });
 
 /**
- * The server's field constraints, from backend/pawcours/schemas. Course ids need not be UUIDs,
- * because the import replaces them.
+ * The server's field constraints, which a test compares with backend/openapi.json. Course ids need
+ * not be UUIDs, because the import replaces them.
+ *
+ * The import uses valibot, although forms use yup: without a JIT compiler, as on a phone, yup takes
+ * 6 s to validate 2,000 courses of 20 obstacles, and valibot 0.7 s.
  */
 export const COURSE_SCHEMA = v.strictObject({
   id: IDENTIFIER_SCHEMA,
@@ -115,6 +129,6 @@ export const COURSE_SCHEMA = v.strictObject({
   paths: v.array(PATH_SCHEMA),
   rules: v.optional(RULES_SCHEMA, DEFAULT_COURSE_RULES),
   underlayCourseId: v.nullish(IDENTIFIER_SCHEMA, null),
-  editedAt: v.nullish(v.pipe(v.string(), v.transform(normalizeTimestamp), v.string()), null),
+  editedAt: v.nullish(TIMESTAMP_SCHEMA, null),
   deletedAt: v.nullish(v.string(), null),
 } satisfies Record<keyof Course, v.GenericSchema>);

@@ -21,6 +21,15 @@ test('a BOM, CRLF and words around the JSON are ignored', () => {
   expect(parseCourseImport(text).courses).toMatchObject([{ title: 'Übung am Dienstag' }]);
 });
 
+test.each([
+  ['reply quotes', VERSION_1_TEXT.replace(/^/gm, '> > ')],
+  ['indentation of no-break spaces', VERSION_1_TEXT.replace(/^ /gm, '\u00A0')],
+])('a file with %s imports with all its content', (_description, text) => {
+  expect(parseCourseImport(text).courses).toEqual([
+    { ...courseFileV1.courses[0], id: expect.any(String) },
+  ]);
+});
+
 test('each course gets a new id, also where the file repeats one', () => {
   const course = createCourseFixture();
 
@@ -102,6 +111,7 @@ test('a file that holds a course of a newer schemaVersion is refused with that v
 test.each([
   ['a file without courses', serializeCourseFile([]), 'noCourses'],
   ['a truncated file', VERSION_1_TEXT.slice(0, 900), 'corruptData'],
+  ['a file with a wrapped title', VERSION_1_TEXT.replace(' am ', '\nam '), 'corruptData'],
   ['a file with typographic quotes', VERSION_1_TEXT.replaceAll('"', '”'), 'corruptData'],
   ['a file saved as Windows-1252', VERSION_1_TEXT.replace('Ü', '\uFFFD'), 'unsupportedEncoding'],
 ])('%s is refused with its cause', (_description, text, expectedCode) => {

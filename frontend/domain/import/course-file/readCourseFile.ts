@@ -11,15 +11,19 @@ import { validateCourse } from './validateCourse';
 
 /** Also matches typographic quotes, so that such a file is reported as damaged, not as unknown. */
 const SIGNATURE_PATTERN = /["“”]format["“”]\s*:\s*["“”]pawcours["“”]/;
+/** Reply quotes and indentation. No JSON string holds a literal line break, so none is changed. */
+const LINE_PREFIX_PATTERN = /\n[>\s]+/g;
 const OBJECT_START_PATTERN = /\{\s*"/;
 
 const VERSION_SCHEMA = v.object({ schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)) });
 const COURSE_LIST_SCHEMA = v.object({ courses: v.array(v.unknown()) });
 const TITLE_SCHEMA = v.object({ title: v.string() });
 
-/** Drops a BOM and any words before and after the JSON object. */
+/** Drops a BOM, reply quotes and any words before and after the JSON object. */
 function extractJson(text: string): string {
-  return text.slice(text.search(OBJECT_START_PATTERN), text.lastIndexOf('}') + 1);
+  const unquotedText = text.replace(LINE_PREFIX_PATTERN, '\n');
+  const startIndex = unquotedText.search(OBJECT_START_PATTERN);
+  return unquotedText.slice(startIndex, unquotedText.lastIndexOf('}') + 1);
 }
 
 export function isCourseFile(text: string): boolean {

@@ -2,7 +2,7 @@ import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course } from '@/domain/course/types';
 import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
 import { parseWithSchema } from '@/domain/import/parseWithSchema';
-import { assertCourseSize } from '@/domain/import/sizeLimits';
+import { assertCourseByteCount } from '@/domain/import/sizeLimits';
 import { isNumberable } from '@/domain/obstacles/obstacleSpecs';
 
 import { COURSE_SCHEMA } from './courseSchema';
@@ -61,6 +61,6 @@ export function validateCourse(input: unknown): Course {
   validateObstacles(course);
   validateNumberSets(course);
   validatePointCounts(course);
-  assertCourseSize(new TextEncoder().encode(JSON.stringify(course)).length);
+  assertCourseByteCount(new TextEncoder().encode(JSON.stringify(course)).length);
   return course;
 }

@@ -64,3 +64,9 @@ test('notes are reported as omitted', () => {
 
   expect(parseCourseImport(text).warnings).toMatchObject([{ code: 'notesOmitted' }]);
 });
+
+test('labels that differ only in case become one label', () => {
+  const text = createSmarterAgilityText({ type: 'Open', category: 'OPEN' });
+
+  expect(parseCourseImport(text).courses[0].labels).toEqual(['Open']);
+});

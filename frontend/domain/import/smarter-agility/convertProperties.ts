@@ -4,6 +4,7 @@ import { createExcerpt } from '@/domain/import/createExcerpt';
 import { isCalendarDate } from '@/domain/import/isCalendarDate';
 import type { CourseWarning } from '@/domain/import/types';
 import { cleanText } from '@/domain/text/cleanText';
+import { removeDuplicateTexts } from '@/domain/text/removeDuplicateTexts';
 import { truncateText } from '@/domain/text/truncateText';
 
 import type { SourceCourse } from './sourceSchemas';
@@ -49,7 +50,7 @@ export function convertProperties(
     judge: convertText(source.designer),
     club: convertText(source.location),
     eventDate,
-    labels: [...new Set(labels)],
+    labels: removeDuplicateTexts(labels),
   };
   return { properties, warnings };
 }

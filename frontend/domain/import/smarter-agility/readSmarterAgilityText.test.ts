@@ -14,6 +14,10 @@ test.each([
   ['CRLF line breaks', wrapLines(TEXT, 76, '\r\n')],
   ['line breaks inside the markers', wrapLines(TEXT, 4, '\n')],
   ['reply quotes', wrapLines(TEXT, 72, '\n> > ')],
+  ['reply bars', wrapLines(TEXT, 72, '\n| ')],
+  ['typographic quotes around it', `“${TEXT}”`],
+  ['direction marks', wrapLines(TEXT, 72, '\u202C\u2069\n\u2066\u202A')],
+  ['a quoted copy of itself', `${TEXT}\nAnna wrote:\n> ${wrapLines(TEXT, 72, '\n> ')}`],
   ['zero-width and non-breaking spaces', wrapLines(TEXT, 30, '\u200B\u00A0')],
   [
     'quoted-printable escapes',
@@ -32,6 +36,18 @@ test('each export in one message becomes a course', () => {
     { title: 'Friday league' },
     { title: 'Final' },
   ]);
+});
+
+test.each([
+  ['first export has no start', `${TEXT.slice(200)}\n${TEXT}`, 1, 'missingStart'],
+  ['first export has no end', `${TEXT.slice(0, 200)}\n${TEXT}`, 1, 'missingEnd'],
+  ['second export has no start', `${TEXT}\n${TEXT.slice(200)}`, 2, 'missingStart'],
+  ['second export has no end', `${TEXT}\n${TEXT.slice(0, 200)}`, 2, 'missingEnd'],
+])('a message whose %s reports that course', (_description, text, courseNumber, code) => {
+  expect(parseCourseImport(text)).toMatchObject({
+    courses: [{ title: 'Friday league' }],
+    warnings: [{ code: 'courseSkipped', courseNumber, refusal: { code } }],
+  });
 });
 
 test.each([

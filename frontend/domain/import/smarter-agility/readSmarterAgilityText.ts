@@ -1,8 +1,13 @@
 import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
 import { parseJson } from '@/domain/import/parseJson';
 import { parseWithSchema } from '@/domain/import/parseWithSchema';
-import { assertCourseSize } from '@/domain/import/sizeLimits';
-import type { CourseSource, ImportOptions, ParsedCourse } from '@/domain/import/types';
+import { assertCourseByteCount } from '@/domain/import/sizeLimits';
+import type {
+  CourseSource,
+  ImportOptions,
+  ImportRefusal,
+  ParsedCourse,
+} from '@/domain/import/types';
 
 import { convertCourse } from './convertCourse';
 import { SOURCE_COURSE_SCHEMA } from './sourceSchemas';
@@ -14,7 +19,10 @@ const END_MARKER = 'SAD+++++++';
  * What mail and messengers insert, also inside a marker: line breaks, reply quotes, invisible
  * characters and quoted-printable escapes. Base64 padding goes too, and is restored for decoding.
  */
-const TRANSPORT_ARTIFACT_PATTERN = /[\s\0>\u00AD\u200B-\u200F\u2060]+|=(3D)?/g;
+const TRANSPORT_ARTIFACT_PATTERN = /[\s\0>|\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069]+|=(3D)?/g;
+
+/** The Base64 text of one export, or the refusal of an export that lacks a marker. */
+type Payload = string | ImportRefusal;
 
 function decodeBase64(base64: string): string {
   try {
@@ -26,24 +34,30 @@ function decodeBase64(base64: string): string {
   }
 }
 
-/** `segment` is the text from one start marker to the next. */
-function parseSegment(segment: string, options: ImportOptions): ParsedCourse {
-  const base64Length = segment.indexOf(END_MARKER);
-  if (base64Length === -1) throw new ImportRefusedError({ code: 'missingEnd' });
-  assertCourseSize(base64Length);
-
-  const json = decodeBase64(segment.slice(0, base64Length));
-  return convertCourse(parseWithSchema(SOURCE_COURSE_SCHEMA, parseJson(json)), options);
+function parsePayload(payload: Payload, options: ImportOptions): ParsedCourse {
+  if (typeof payload !== 'string') throw new ImportRefusedError(payload);
+  assertCourseByteCount(payload.length);
+  const source = parseWithSchema(SOURCE_COURSE_SCHEMA, parseJson(decodeBase64(payload)));
+  return convertCourse(source, options);
 }
 
-/** Returns one source for each export in `text`, or none if `text` has no marker. */
+/** `segment` ends at a start marker or at the end of the text. Each end marker ends one export. */
+function listPayloads(segment: string, followsStartMarker: boolean): Payload[] {
+  const terminatedParts = segment.split(END_MARKER).slice(0, -1);
+  if (followsStartMarker && terminatedParts.length === 0) return [{ code: 'missingEnd' }];
+  return terminatedParts.map((part, index) =>
+    followsStartMarker && index === 0 ? part : { code: 'missingStart' },
+  );
+}
+
+/** Returns one source for each export in `text`. An export that a reply repeats counts once. */
 export function readSmarterAgilityText(text: string, options: ImportOptions): CourseSource[] {
-  const [preamble, ...segments] = text.replace(TRANSPORT_ARTIFACT_PATTERN, '').split(START_MARKER);
-  if (segments.length === 0 && preamble.includes(END_MARKER)) {
-    throw new ImportRefusedError({ code: 'missingStart' });
-  }
-  return segments.map((segment) => ({
+  const payloads = text
+    .replace(TRANSPORT_ARTIFACT_PATTERN, '')
+    .split(START_MARKER)
+    .flatMap((segment, index) => listPayloads(segment, index > 0));
+  return Array.from(new Set(payloads), (payload) => ({
     getTitle: () => '',
-    parseCourse: () => parseSegment(segment, options),
+    parseCourse: () => parsePayload(payload, options),
   }));
 }
