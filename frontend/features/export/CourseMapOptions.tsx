@@ -10,6 +10,7 @@ import Icon, { type IconName } from '@/components/Icon';
 import SwitchRow from '@/components/SwitchRow';
 import { SPACING } from '@/constants/theme';
 import type { Course, PathKind } from '@/domain/course/types';
+import { listSetNumbers } from '@/domain/numbering/numberSets';
 
 import { hasPath, PATH_KINDS, type ExportOptions } from './exportOptions';
 
@@ -30,6 +31,7 @@ function renderIcon(name: IconName): ReactElement {
 
 export default function CourseMapOptions({ course, options, onChange }: Props): ReactElement {
   const { t } = useTranslation();
+  const setNumbers = listSetNumbers(course);
   const hasDogPath = hasPath(course, options.setNo, 'dog');
   const isSpeedMissing = options.showCourseTimes && course.type !== 'hooper' && !course.rules.speed;
 
@@ -53,9 +55,9 @@ export default function CourseMapOptions({ course, options, onChange }: Props): 
 
   return (
     <>
-      {course.numberSets.length > 1 && (
+      {setNumbers.length > 1 && (
         <ChipGroup role="radiogroup" aria-label={t('export.options.numberSet')}>
-          {course.numberSets.map(({ setNo }) => (
+          {setNumbers.map((setNo) => (
             <Chip
               key={setNo}
               role="radio"

@@ -8,6 +8,7 @@ import type { ViewSize } from '@/domain/camera/projection';
 import type { Course } from '@/domain/course/types';
 import { useMeasuring } from '@/features/build/measuring/useMeasuring';
 
+import { hideDirectionOfTravel } from './hideDirectionOfTravel';
 import SheetLegend from './SheetLegend';
 import SheetText from './SheetText';
 
@@ -22,7 +23,7 @@ export default function CrewMap({ course, mapSize, scale }: Props): ReactElement
     <>
       <CourseMap
         {...mapSize}
-        course={{ ...course, units }}
+        course={{ ...course, units, obstacles: course.obstacles.map(hideDirectionOfTravel) }}
         variant="print"
         symbolScale={scale}
         setNo={null}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/useFormatters';
 import { getEntries } from '@/domain/course/getEntries';
 import type { Course, Units } from '@/domain/course/types';
+import { listSetNumbers } from '@/domain/numbering/numberSets';
 import { buildDogPath } from '@/domain/path/buildDogPath';
 import { calculateCourseTimes } from '@/domain/rules/calculateCourseTimes';
 
@@ -35,7 +36,7 @@ export function useSheetFacts(
 
   if (showLabels) addFact(t('courses.fields.labels'), course.labels.join(', '));
   const entryCount = getEntries(course, setNo).length;
-  if (course.numberSets.length > 1) addFact(t('export.options.numberSet'), String(setNo));
+  if (listSetNumbers(course).length > 1) addFact(t('export.options.numberSet'), String(setNo));
   if (entryCount > 0) addFact(t('export.sheet.obstacleCount'), String(entryCount));
   if (!hasPath(course, setNo, 'dog')) return facts;
 
