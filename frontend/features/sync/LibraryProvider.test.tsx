@@ -61,6 +61,22 @@ test('an expired sign-in keeps a pending edit and uploads it after the next sign
   expect(server.getCourses(user.id)).toMatchObject([{ title: 'Final' }]);
 });
 
+test('an edit newer than a restored backup is uploaded after the next sign-in', async () => {
+  const { server, services, user } = await renderWithPendingEdit();
+  const restoreBackup = server.createBackup(user.id);
+  act(() => services.setOnline(true));
+  await screen.findByText('Synced');
+  screen.unmount();
+  restoreBackup();
+  server.expireSignIns();
+  await renderApp({ server, services });
+  await screen.findByText(/^Please sign in again/);
+
+  await signIn(TEST_CREDENTIALS);
+
+  await waitFor(() => expect(server.getCourses(user.id)).toMatchObject([{ title: 'Final' }]));
+});
+
 test("a second account on the device neither sees nor uploads the first one's pending edit", async () => {
   const { server, services, user } = await renderWithPendingEdit();
   const otherUser = server.seedUser(OTHER_CREDENTIALS);

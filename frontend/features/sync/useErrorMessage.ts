@@ -31,7 +31,8 @@ export function useErrorMessage(): (error: unknown) => string {
   return (error) => {
     if (error instanceof StorageWriteError) return t('errors.storageFull');
     if (!(error instanceof ApiError)) return t('errors.unknown');
-    const { limit } = error.body;
+    const { field, limit } = error.body;
+    if (error.code === 'validation_failed' && field === 'email') return t('auth.invalidEmail');
     if (error.code === 'limit_exceeded' && limit) return t('errors.limitExceeded', { limit });
     // A newer server may send a code that this app does not know.
     return t(MESSAGE_KEYS[error.code] ?? 'errors.unknown');
