@@ -81,3 +81,16 @@ test('the right mouse button pans without moving the obstacle under it', async (
   await expect.poll(async () => (await locatePoint(page, FIRST_JUMP)).x).toBeCloseTo(x + 60, 0);
   await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
+
+test('a Shift-click adds an obstacle to the selection', async ({ page }) => {
+  await page.keyboard.down('Shift');
+  for (const jump of [FIRST_JUMP, SECOND_JUMP]) {
+    const { x, y } = await locatePoint(page, jump);
+    await page.mouse.click(x, y);
+  }
+  await page.keyboard.up('Shift');
+
+  await page.keyboard.press('Delete');
+
+  await expect(page.getByRole('img', { name: /with 0 obstacles/ })).toBeVisible();
+});

@@ -7,7 +7,7 @@ import type { Point } from '@/domain/course/types';
 import type { EditorState } from '../store/editorState';
 import { createDragGesture } from './gestures/createDragGesture';
 import { applyTap } from './gestures/tapGesture';
-import type { DragFeedback, DragGesture } from './gestures/types';
+import type { DragFeedback, DragGesture, GestureContext } from './gestures/types';
 
 /** `pointer` is the finger's position. The state is null outside a drag. */
 export type FeedbackStore = StoreApi<(DragFeedback & { pointer: Point }) | null>;
@@ -15,7 +15,7 @@ export type FeedbackStore = StoreApi<(DragFeedback & { pointer: Point }) | null>
 /** Turns the events of one pointer into edits. It has no dependency on React or native code. */
 export type CanvasController = {
   feedbackStore: FeedbackStore;
-  pressPointer: (position: ScreenPoint, projection: Projection) => void;
+  pressPointer: (position: ScreenPoint, projection: Projection, isModifierHeld?: boolean) => void;
   /** Ends a press that did not move. */
   tapPointer: (scene: MapScene) => void;
   /** Turns the press into a drag. Returns false if the drag edits nothing. */
@@ -28,7 +28,7 @@ export type CanvasController = {
   cancelPointer: () => void;
 };
 
-type Press = { point: Point; projection: Projection };
+type Press = { point: Point; projection: Projection; isModifierHeld: boolean };
 
 type Drag = { gesture: DragGesture; projection: Projection; initialState: EditorState };
 
@@ -41,25 +41,38 @@ export function createCanvasController(
   let drag: Drag | null = null;
   let pendingPosition: ScreenPoint | null = null;
 
-  function pressPointer(position: ScreenPoint, projection: Projection): void {
-    press = { point: unprojectPoint(projection, position), projection };
+  function createContext({ projection, isModifierHeld }: Press): GestureContext {
+    const editor = store.getState();
+    return {
+      editor,
+      projection,
+      extendsSelection: editor.isMultiSelect || isModifierHeld,
+      playHaptic,
+    };
+  }
+
+  function pressPointer(
+    position: ScreenPoint,
+    projection: Projection,
+    isModifierHeld = false,
+  ): void {
+    press = { point: unprojectPoint(projection, position), projection, isModifierHeld };
   }
 
   function tapPointer(scene: MapScene): void {
     if (!press) return;
-    const { point, projection } = press;
+    applyTap(createContext(press), press.point, scene);
     press = null;
-    applyTap({ editor: store.getState(), projection, playHaptic }, point, scene);
   }
 
   function startDrag(): boolean {
     if (!press) return false;
-    const { point, projection } = press;
-    press = null;
     // This can commit a typed value, so the state is read after it.
     store.getState().beginGesture();
-    const editor = store.getState();
-    const gesture = createDragGesture({ editor, projection, playHaptic }, point);
+    const context = createContext(press);
+    const gesture = createDragGesture(context, press.point);
+    const { editor, projection } = context;
+    press = null;
     if (gesture) drag = { gesture, projection, initialState: editor };
     else editor.cancelGesture();
     return gesture !== null;

@@ -7,6 +7,7 @@ import { DRAG_THRESHOLD } from '@/components/course-map/camera/touchMetrics';
 import { useCameraGesture } from '@/components/course-map/camera/useCameraGesture';
 import type { MapCamera } from '@/components/course-map/camera/useMapCamera';
 import type { MapScene } from '@/components/course-map/scene/types';
+import { useServices } from '@/context/ServicesContext';
 
 import type { CanvasController } from './createCanvasController';
 
@@ -28,6 +29,7 @@ export function useCanvasGesture({
   scene,
   isPanToolActive,
 }: Options): ComposedGesture {
+  const { desktopInput } = useServices();
   const { fittedProjection, liveCamera } = camera;
   const canSinglePointerPan = useSharedValue(false);
   const cameraGesture = useCameraGesture(camera, canSinglePointerPan);
@@ -41,7 +43,12 @@ export function useCanvasGesture({
     .onTouchesDown(({ numberOfTouches, changedTouches: [{ x, y }] }) => {
       const projection = applyCamera(fittedProjection, liveCamera.get());
       if (numberOfTouches > 1) controller.cancelPointer();
-      else controller.pressPointer({ screenX: x, screenY: y }, projection);
+      else
+        controller.pressPointer(
+          { screenX: x, screenY: y },
+          projection,
+          desktopInput?.isSelectionModifierHeld(),
+        );
     })
     .onStart(() => {
       if (isPanToolActive) controller.cancelPointer();

@@ -44,7 +44,7 @@ function createObstacleGesture(context: GestureContext, point: Point): DragGestu
   if (!obstacle) return null;
   if (selectedIds.includes(obstacle.id)) return createMoveGesture(context, point, selectedIds);
 
-  const obstacleIds = editor.isMultiSelect ? [...selectedIds, obstacle.id] : [obstacle.id];
+  const obstacleIds = context.extendsSelection ? [...selectedIds, obstacle.id] : [obstacle.id];
   editor.setSelectedIds(obstacleIds);
   return createMoveGesture(context, point, obstacleIds);
 }

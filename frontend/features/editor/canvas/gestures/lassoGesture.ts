@@ -19,7 +19,7 @@ function getSelectionPolygon(points: Point[]): Point[] {
 
 /** Selects the obstacles whose centres the finger encloses. Multi-select adds them to the selection. */
 export function createLassoGesture(
-  { editor, playHaptic }: GestureContext,
+  { editor, extendsSelection, playHaptic }: GestureContext,
   startPoint: Point,
 ): DragGesture {
   let points = [startPoint];
@@ -34,7 +34,7 @@ export function createLassoGesture(
     const enclosedIds = editor.course.obstacles
       .filter((obstacle) => isPointInPolygon(obstacle, polygon))
       .map(({ id }) => id);
-    const keptIds = editor.isMultiSelect ? editor.selectedIds : [];
+    const keptIds = extendsSelection ? editor.selectedIds : [];
     editor.setSelectedIds([...new Set([...keptIds, ...enclosedIds])]);
     if (enclosedIds.length > 0) playHaptic();
   }

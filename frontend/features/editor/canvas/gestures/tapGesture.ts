@@ -26,8 +26,8 @@ function tapToSelect(context: GestureContext, point: Point): void {
 
   const nearestId = findNearestObstacle(context, point)?.id;
   if (nearestId === undefined) {
-    if (!editor.isMultiSelect) editor.clearSelection();
-  } else if (editor.isMultiSelect) {
+    if (!context.extendsSelection) editor.clearSelection();
+  } else if (context.extendsSelection) {
     editor.toggleSelectedId(nearestId);
   } else {
     const selectedIndex = selectedIds.length === 1 ? stackedIds.indexOf(selectedIds[0]) : -1;

@@ -30,5 +30,7 @@ export type GestureContext = {
   /** The editor's state when the gesture started. */
   editor: EditorState;
   projection: Projection;
+  /** True in multi-select, or while Shift, Control or Command is held. */
+  extendsSelection: boolean;
   playHaptic: () => void;
 };
