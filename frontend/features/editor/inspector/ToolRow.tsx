@@ -5,6 +5,7 @@ import FieldLabel from '@/components/FieldLabel';
 import ToolButton from '@/components/ToolButton';
 import { COLORS, RADII } from '@/constants/theme';
 
+import { getAccessibleName } from '../toolbar/getAccessibleName';
 import type { Tool } from '../toolbar/tool';
 
 type Props = { tools: Tool[]; label?: string };
@@ -15,7 +16,12 @@ export default function ToolRow({ tools, label }: Props): ReactElement {
       {label ? <FieldLabel>{label}</FieldLabel> : null}
       <View style={styles.track}>
         {tools.map(({ id, ...tool }) => (
-          <ToolButton key={id} {...tool} style={styles.button} />
+          <ToolButton
+            key={id}
+            {...tool}
+            accessibilityLabel={getAccessibleName(tool)}
+            style={styles.button}
+          />
         ))}
       </View>
     </View>

@@ -5,6 +5,7 @@ import ToolButton from '@/components/ToolButton';
 import { COLORS, RADII, SPACING } from '@/constants/theme';
 
 import { useEditorLayout } from '../useEditorLayout';
+import { getAccessibleName } from './getAccessibleName';
 import type { Tool } from './tool';
 import ToolScrollView from './ToolScrollView';
 
@@ -17,6 +18,7 @@ export default function ToolStrip({ tools }: Props): ReactElement {
     <ToolButton
       key={id}
       {...tool}
+      accessibilityLabel={getAccessibleName(tool)}
       style={hasBottomToolbar ? styles.rowButton : styles.gridButton}
     />
   ));
