@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     borderLeftWidth: 1,
   },
   rowButton: { flexGrow: 1, margin: 1 },
-  gridButton: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', minHeight: 62, margin: 1 },
+  gridButton: { flexGrow: 1, minWidth: '44%', maxWidth: '100%', minHeight: 62, margin: 1 },
 });
