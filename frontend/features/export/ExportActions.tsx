@@ -8,6 +8,7 @@ import Notice from '@/components/Notice';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import type { Course } from '@/domain/course/types';
+import { listSetNumbers } from '@/domain/numbering/numberSets';
 
 import { createSafeFileName } from './createSafeFileName';
 import type { ExportOptions } from './exportOptions';
@@ -24,12 +25,19 @@ export default function ExportActions({ course, options }: Props): ReactElement 
   const { files } = useServices();
   const { capturePng, captureView } = useOffscreenCapture(EXPORT_PIXEL_WIDTH);
 
+  /** Sheets of one course get different names, so that the wrong one is not sent by mistake. */
+  function getFileNameSuffix(): string {
+    if (options.sheetType === 'crew') return ` - ${t('export.options.sheetTypes.crew')}`;
+    if (listSetNumbers(course).length === 1) return '';
+    return ` - ${t('export.options.set', { setNo: options.setNo })}`;
+  }
+
   async function exportSheet(destination: 'file' | 'printer'): Promise<void> {
     const png = await capturePng((width) => (
       <CourseSheet course={course} options={options} width={width} />
     ));
     if (destination === 'printer') return files.printPng(png, getPngOrientation(png));
-    const name = createSafeFileName(course.title, 'png');
+    const name = createSafeFileName(course.title, 'png', getFileNameSuffix());
     return files.shareFile({ name, mimeType: 'image/png', content: png });
   }
 

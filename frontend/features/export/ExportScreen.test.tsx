@@ -53,7 +53,9 @@ test('acceptance check 11: the share sheet opens with a PNG of the title header 
 
   const texts = await shareImage(services);
 
-  expect(services.sharedFiles).toMatchObject([{ name: 'Spring Cup.png', mimeType: 'image/png' }]);
+  expect(services.sharedFiles).toMatchObject([
+    { name: 'Spring Cup - Set 2.png', mimeType: 'image/png' },
+  ]);
   expect(texts).toEqual(expect.arrayContaining(['Spring Cup', '1', '2']));
   expect(texts).not.toContain('3');
 });
@@ -151,6 +153,15 @@ test('a crew copy has coordinates and equipment but no numbers', async () => {
 
   expect(texts).toEqual(expect.arrayContaining(['17.5 / 10.0', '3 ×', 'Jump']));
   expect(texts).not.toContain('2');
+});
+
+test('a crew copy has its own file name', async () => {
+  const services = await renderExport(createLineCourse());
+  await pressControl('Crew copy', 'radio');
+
+  await shareImage(services);
+
+  expect(services.sharedFiles[0].name).toBe('Spring Cup - Crew copy.png');
 });
 
 test('a crew copy measures from the chosen corner', async () => {
