@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutateFunction } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/useToast';
@@ -8,7 +8,10 @@ import { serializeCourseFile } from '@/domain/import/course-file/serializeCourse
 import { createSafeFileName } from '@/features/export/createSafeFileName';
 
 type CourseFile = { baseName: string; courses: Course[] };
-type CourseFileExport = { exportCourseFile: (file: CourseFile) => void; isExporting: boolean };
+type CourseFileExport = {
+  exportCourseFile: UseMutateFunction<void, Error, CourseFile>;
+  isExporting: boolean;
+};
 
 export function useCourseFileExport(): CourseFileExport {
   const { t } = useTranslation();

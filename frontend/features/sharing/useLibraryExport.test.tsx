@@ -22,6 +22,17 @@ test('the library file holds every course except deleted ones', async () => {
   ]);
 });
 
+test('an export after a failed sync says that the file may lack courses', async () => {
+  const { services, server } = await renderApp({ courses: [createCourseFixture()] });
+  screen.unmount();
+  services.setOnline(false);
+  await renderApp({ services, server, path: '/settings' });
+
+  await pressControl(/Export all courses/);
+
+  expect(await screen.findByText(/only the courses on this device/)).toBeOnTheScreen();
+});
+
 test('an empty library gives a message instead of a file', async () => {
   const { services } = await renderApp({ path: '/settings' });
 

@@ -13,9 +13,14 @@ type LibraryExport = { exportLibrary: () => void; isExporting: boolean };
 export function useLibraryExport(): LibraryExport {
   const { t } = useTranslation();
   const store = useCourseStore();
-  const { progress } = useSyncStatus();
+  const { progress, error, isAwaitingFirstSync } = useSyncStatus();
   const showToast = useToast();
   const { exportCourseFile, isExporting } = useCourseFileExport();
+
+  /** An interrupted download leaves courses on the server that the file lacks. */
+  function warnIfUnsynced(): void {
+    if (error || isAwaitingFirstSync) showToast(t('sharing.library.deviceOnly'));
+  }
 
   function exportLibrary(): void {
     if (progress?.direction === 'download') return showToast(t('sharing.library.stillDownloading'));
@@ -26,8 +31,8 @@ export function useLibraryExport(): LibraryExport {
       .filter(({ deletedAt }) => !deletedAt);
     if (courses.length === 0) return showToast(t('sharing.library.empty'));
 
-    const date = formatCalendarDate(new Date());
-    exportCourseFile({ baseName: t('sharing.library.fileName', { date }), courses });
+    const baseName = t('sharing.library.fileName', { date: formatCalendarDate(new Date()) });
+    exportCourseFile({ baseName, courses }, { onSuccess: warnIfUnsynced });
   }
 
   return { exportLibrary, isExporting };
