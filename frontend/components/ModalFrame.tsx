@@ -3,9 +3,9 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   StyleSheet,
   View,
+  type GestureResponderEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -31,6 +31,12 @@ export default function ModalFrame({ title, onClose, children, style }: Props): 
   // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
   useEffect(() => Keyboard.dismiss(), []);
 
+  function handleBackdropRelease(event: GestureResponderEvent): void {
+    // Stops a browser from sending the touch's click to the control behind the backdrop.
+    event.preventDefault();
+    onClose();
+  }
+
   return (
     // iOS cannot present a modal while another animates out, so the native animation stays off.
     <Modal
@@ -49,10 +55,12 @@ export default function ModalFrame({ title, onClose, children, style }: Props): 
           style={styles.fill}
         >
           <View collapsable={false} onAccessibilityEscape={onClose} style={[styles.fill, style]}>
-            <Pressable
+            {/* Not a Pressable: a browser's focus trap would focus it before any control. */}
+            <View
               aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
+              collapsable={false}
+              onStartShouldSetResponder={() => true}
+              onResponderRelease={handleBackdropRelease}
               style={StyleSheet.absoluteFill}
             />
             {children}

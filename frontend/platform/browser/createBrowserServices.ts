@@ -8,12 +8,16 @@ import { connectivity } from './connectivity';
 import { createId } from './createId';
 import { createTokenStorage } from './createTokenStorage';
 import { desktopInput } from './desktopInput';
+import { enableIconTooltips } from './enableIconTooltips';
+import { enableSpaceActivation } from './enableSpaceActivation';
 import { files } from './files';
 import { imageCapture } from './imageCapture';
 import { keepScreenAwake } from './keepScreenAwake';
 import { setPageLanguage } from './pageLanguage';
 
 export function createBrowserServices(storage: KeyValueStorage): Services {
+  enableIconTooltips();
+  enableSpaceActivation();
   return {
     storage,
     tokenStorage: createTokenStorage(storage),
