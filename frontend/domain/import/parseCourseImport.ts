@@ -1,4 +1,5 @@
-import { createRandomUuid } from './createRandomUuid';
+import { createRandomUuid } from '@/domain/course/createRandomUuid';
+
 import { parseCoursesIncrementally } from './parseCoursesIncrementally';
 import type { CourseImport, ImportOptions } from './types';
 
