@@ -24,7 +24,7 @@ export default function EmptyLibrary(): ReactElement {
       refreshControl={<RefreshControl refreshing={isSyncing} onRefresh={startSync} />}
       contentContainerStyle={styles.content}
     >
-      <View>
+      <View style={styles.message}>
         <EmptyState
           title={t('courses.empty.title')}
           action={{
@@ -52,4 +52,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
+  // Without a definite width, Yoga grows this view to the height of the whole page.
+  message: { alignSelf: 'stretch' },
 });
