@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
   secondary: { backgroundColor: COLORS.surfaceMuted, borderColor: COLORS.borderStrong },
   danger: { backgroundColor: COLORS.dangerSurface, borderColor: COLORS.danger },
   link: { minHeight: SIZES.touchTarget, borderColor: COLORS.transparent },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   linkLabel: { textDecorationLine: 'underline' },
 });

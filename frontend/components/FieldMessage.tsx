@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
     marginHorizontal: SPACING.xs,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

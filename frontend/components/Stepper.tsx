@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surfaceMuted,
     borderRadius: RADII.pill,
   },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

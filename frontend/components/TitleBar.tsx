@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     borderBottomColor: COLORS.primaryBorder,
     borderBottomWidth: SIZES.borderWidth,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.floating,
   },
   error: { backgroundColor: COLORS.danger },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, minWidth: 0 },
 });

@@ -30,5 +30,5 @@ export default function FindingCard({ message, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
-  title: { flexShrink: 1, maxWidth: '60%', textAlign: 'center' },
+  title: { flexShrink: 1, minWidth: 0, maxWidth: '60%', textAlign: 'center' },
 });

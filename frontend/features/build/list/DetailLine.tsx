@@ -31,5 +31,5 @@ export default function DetailLine({ detail }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });
