@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PATH_KINDS } from '@/features/export/exportOptions';
-
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 import NestedToolStrip from './NestedToolStrip';
 import type { Tool } from './tool';
