@@ -1,1 +1,10 @@
-module.exports = { presets: ['babel-preset-expo'] };
+const NATIVE_CONFIG = { presets: ['babel-preset-expo'] };
+
+// A browser runs worklets as plain functions, so its bundle needs no copy of their source text.
+const WEB_CONFIG = {
+  presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+  plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+};
+
+module.exports = (api) =>
+  api.caller((caller) => caller?.platform === 'web') ? WEB_CONFIG : NATIVE_CONFIG;

@@ -1,10 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import App from '@/app/App';
-import TabGate from '@/features/tabs/TabGate';
+import { createChunkStore } from '@/app/site/createChunkStore';
+import Site from '@/app/site/Site';
+import { resolveLanguage } from '@/locales/languages';
 import { createTabStore } from '@/platform/browser/createTabStore';
+import { getPageLocales } from '@/platform/browser/pageLanguage';
 
 const tabStore = createTabStore();
+const chunkStore = createChunkStore(resolveLanguage(getPageLocales()));
 
-registerRootComponent(() => createElement(TabGate, { tabStore, App }));
+registerRootComponent(() => createElement(Site, { tabStore, chunkStore }));

@@ -11,15 +11,17 @@ import { ServicesContext } from '@/context/ServicesContext';
 import SessionProvider from '@/features/auth/session/SessionProvider';
 import ThumbnailCaptureHost from '@/features/export/ThumbnailCaptureHost';
 import LibraryProvider from '@/features/sync/LibraryProvider';
+import type { LoadedTranslations } from '@/locales/translations';
 import type { Services } from '@/platform/services';
 
 import LanguageProvider from './LanguageProvider';
 import QueryProvider from './QueryProvider';
 import RootNavigator from './RootNavigator';
+import type { SecondaryScreens } from './secondaryScreens';
 
-type Props = { services: Services };
+type Props = { services: Services; screens: SecondaryScreens; translations: LoadedTranslations };
 
-export default function App({ services }: Props): ReactElement | null {
+export default function App({ services, screens, translations }: Props): ReactElement | null {
   const areFontsReady = useAppFonts();
   if (!areFontsReady) return null;
 
@@ -29,12 +31,12 @@ export default function App({ services }: Props): ReactElement | null {
         <SafeAreaProvider>
           <StatusBar style="dark" />
           <QueryProvider>
-            <LanguageProvider>
+            <LanguageProvider translations={translations}>
               <ToastProvider>
                 <SessionProvider>
                   <LibraryProvider>
                     <ThumbnailCaptureHost />
-                    <RootNavigator />
+                    <RootNavigator screens={screens} />
                   </LibraryProvider>
                 </SessionProvider>
               </ToastProvider>

@@ -8,13 +8,14 @@ import { useStoredValue } from '@/context/useStoredValue';
 import { createFormatters } from '@/domain/units/createFormatters';
 import { createI18n } from '@/locales/createI18n';
 import { resolveFormatLocale, resolveLanguage } from '@/locales/languages';
+import type { LoadedTranslations } from '@/locales/translations';
 
 const LANGUAGE_STORAGE_KEY = 'device/language';
 
-type Props = { children: ReactNode };
+type Props = { translations: LoadedTranslations; children: ReactNode };
 
 /** Provides translations and formatters in the chosen language, which defaults to the device's. */
-export default function LanguageProvider({ children }: Props): ReactElement | null {
+export default function LanguageProvider({ translations, children }: Props): ReactElement | null {
   const { getDeviceLocales, setPageLanguage } = useServices();
   const {
     value: language,
@@ -22,7 +23,8 @@ export default function LanguageProvider({ children }: Props): ReactElement | nu
     isLoaded,
   } = useStoredValue(LANGUAGE_STORAGE_KEY, resolveLanguage(getDeviceLocales()));
 
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const translation = translations[language];
+  const i18n = useMemo(() => createI18n(language, translation), [language, translation]);
   const formatters = useMemo(
     () => createFormatters(resolveFormatLocale(language, getDeviceLocales())),
     [language, getDeviceLocales],

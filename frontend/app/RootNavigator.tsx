@@ -15,23 +15,14 @@ import ForgotPasswordScreen from '@/features/auth/ForgotPasswordScreen';
 import ResetPasswordScreen from '@/features/auth/ResetPasswordScreen';
 import { useSession } from '@/features/auth/session/hooks';
 import SignInScreen from '@/features/auth/SignInScreen';
-import BuildScreen from '@/features/build/BuildScreen';
-import CompareScreen from '@/features/compare/CompareScreen';
-import RecentlyDeletedScreen from '@/features/courses/deleted/RecentlyDeletedScreen';
-import NewCourseScreen from '@/features/courses/forms/NewCourseScreen';
-import PropertiesScreen from '@/features/courses/forms/PropertiesScreen';
 import CourseListScreen from '@/features/courses/list/CourseListScreen';
-import EditorScreen from '@/features/editor/EditorScreen';
-import ExportScreen from '@/features/export/ExportScreen';
-import ImportScreen from '@/features/import/ImportScreen';
-import SettingsScreen from '@/features/settings/SettingsScreen';
 import SharedCourseScreen from '@/features/sharing/SharedCourseScreen';
-import ConflictScreen from '@/features/sync/ConflictScreen';
 
 import LibraryScreenLayout from './LibraryScreenLayout';
 import { createLinking } from './linking';
 import NotFoundScreen from './NotFoundScreen';
 import ScreenErrorBoundary from './ScreenErrorBoundary';
+import type { SecondaryScreens } from './secondaryScreens';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -43,7 +34,9 @@ const NAVIGATION_THEME = {
 /** The iOS back swipe would take over a drag on the map. */
 const MAP_SCREEN_OPTIONS = { gestureEnabled: false };
 
-export default function RootNavigator(): ReactElement | null {
+type Props = { screens: SecondaryScreens };
+
+export default function RootNavigator({ screens }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { status } = useSession();
   const navigationRef = useNavigationContainerRef<RouteParams>();
@@ -77,16 +70,16 @@ export default function RootNavigator(): ReactElement | null {
             screenLayout={({ children }) => <LibraryScreenLayout>{children}</LibraryScreenLayout>}
           >
             <Stack.Screen name="CourseList" component={CourseListScreen} />
-            <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
-            <Stack.Screen name="NewCourse" component={NewCourseScreen} />
-            <Stack.Screen name="Editor" component={EditorScreen} options={MAP_SCREEN_OPTIONS} />
-            <Stack.Screen name="Properties" component={PropertiesScreen} />
-            <Stack.Screen name="Export" component={ExportScreen} />
-            <Stack.Screen name="Build" component={BuildScreen} options={MAP_SCREEN_OPTIONS} />
-            <Stack.Screen name="Compare" component={CompareScreen} options={MAP_SCREEN_OPTIONS} />
-            <Stack.Screen name="Conflict" component={ConflictScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="RecentlyDeleted" component={screens.RecentlyDeleted} />
+            <Stack.Screen name="NewCourse" component={screens.NewCourse} />
+            <Stack.Screen name="Editor" component={screens.Editor} options={MAP_SCREEN_OPTIONS} />
+            <Stack.Screen name="Properties" component={screens.Properties} />
+            <Stack.Screen name="Export" component={screens.Export} />
+            <Stack.Screen name="Build" component={screens.Build} options={MAP_SCREEN_OPTIONS} />
+            <Stack.Screen name="Compare" component={screens.Compare} options={MAP_SCREEN_OPTIONS} />
+            <Stack.Screen name="Conflict" component={screens.Conflict} />
+            <Stack.Screen name="Import" component={screens.Import} />
+            <Stack.Screen name="Settings" component={screens.Settings} />
           </Stack.Group>
         ) : (
           <Stack.Group>

@@ -1,4 +1,5 @@
 import { createI18n } from './createI18n';
+import { TRANSLATIONS } from './translations';
 
 const PLURAL_CASES = [
   ['en', 0, '0 obstacles'],
@@ -13,7 +14,9 @@ const PLURAL_CASES = [
 ] as const;
 
 test.each(PLURAL_CASES)('in %s a count of %d reads "%s"', (language, count, expectedText) => {
-  expect(createI18n(language).t('editor.inspector.groupTitle', { count })).toBe(expectedText);
+  expect(
+    createI18n(language, TRANSLATIONS[language]).t('editor.inspector.groupTitle', { count }),
+  ).toBe(expectedText);
 });
 
 describe('with the polyfill on an engine that lacks Intl.PluralRules', () => {
@@ -29,6 +32,8 @@ describe('with the polyfill on an engine that lacks Intl.PluralRules', () => {
   });
 
   test.each(PLURAL_CASES)('in %s a count of %d reads "%s"', (language, count, expectedText) => {
-    expect(createI18n(language).t('editor.inspector.groupTitle', { count })).toBe(expectedText);
+    expect(
+      createI18n(language, TRANSLATIONS[language]).t('editor.inspector.groupTitle', { count }),
+    ).toBe(expectedText);
   });
 });

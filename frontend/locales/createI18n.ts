@@ -1,9 +1,11 @@
 import { createInstance, type i18n } from 'i18next';
 
+import en from './en';
 import { FALLBACK_LANGUAGE, type Language } from './languages';
-import { TRANSLATIONS } from './translations';
+import type { Translation } from './translations';
 
-export function createI18n(language: Language): i18n {
+/** Without `translation`, every string is English. */
+export function createI18n(language: Language, translation: Translation = {}): i18n {
   // The plural rule of `pt` makes 0 singular. That of `pt-PT` reads correctly in Brazil too.
   const locale = language === 'pt' ? 'pt-PT' : language;
   const instance = createInstance();
@@ -11,8 +13,8 @@ export function createI18n(language: Language): i18n {
     lng: locale,
     fallbackLng: FALLBACK_LANGUAGE,
     resources: {
-      [FALLBACK_LANGUAGE]: { translation: TRANSLATIONS[FALLBACK_LANGUAGE] },
-      [locale]: { translation: TRANSLATIONS[language] },
+      [locale]: { translation },
+      [FALLBACK_LANGUAGE]: { translation: en },
     },
     initAsync: false,
     showSupportNotice: false,

@@ -2,7 +2,9 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import App from '@/app/App';
+import { SECONDARY_SCREENS } from '@/app/secondaryScreens';
 import type { Course } from '@/domain/course/types';
+import { TRANSLATIONS } from '@/locales/translations';
 
 import { createInMemoryServices, type InMemoryServices } from '../createInMemoryServices';
 import { InMemoryApiServer } from '../InMemoryApiServer';
@@ -31,7 +33,7 @@ export async function renderApp({
     await server.seedSignIn(user.id, services);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`pawcours:/${path}`);
 
-  render(<App services={services} />);
+  render(<App services={services} screens={SECONDARY_SCREENS} translations={TRANSLATIONS} />);
   await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0));
   await flushUpdates();
   return { services, server, user };

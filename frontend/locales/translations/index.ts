@@ -10,4 +10,7 @@ import pt from './pt.json';
 
 export type Translation = { [name: string]: string | Translation };
 
+/** Complete in the phone app. The site adds each language when its chunk has loaded. */
+export type LoadedTranslations = Partial<Record<Language, Translation>>;
+
 export const TRANSLATIONS: Record<Language, Translation> = { en, da, de, es, fr, it, nl, pt };
