@@ -88,6 +88,7 @@ export function createInMemoryServices(server: ConnectionFactory): InMemoryServi
     },
     datePicker: { presentation: 'inline', Component: InMemoryDatePicker },
     desktopInput: null,
+    laysOutCoveredScreens: true,
     createId: createSequentialId,
     getDeviceLocales: () => deviceLocales,
     setPageLanguage: () => undefined,

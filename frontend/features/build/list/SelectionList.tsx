@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import ScreenFlashList from '@/components/ScreenFlashList';
 import { SPACING } from '@/constants/theme';
 
 /** Points. About 50 rows stay mounted, because a recycled row is out of sequence in the Tab order. */
@@ -43,7 +44,7 @@ export default function SelectionList<Item>({
   }, [isLoaded, selectedIndex, isMotionReduced]);
 
   return (
-    <FlashList
+    <ScreenFlashList
       ref={listRef}
       drawDistance={DRAW_DISTANCE}
       onLoad={() => setIsLoaded(true)}

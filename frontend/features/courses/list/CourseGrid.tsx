@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import EmptyState from '@/components/EmptyState';
+import ScreenFlashList from '@/components/ScreenFlashList';
 import { SPACING } from '@/constants/theme';
 import type { Course } from '@/domain/course/types';
 
@@ -40,7 +41,7 @@ export default function CourseGrid({
   }, [query.searchText, query.facetSelection, query.sortOrder]);
 
   return (
-    <FlashList
+    <ScreenFlashList
       // FlashList keeps the row heights of the previous grid when its column count changes.
       key={`${cardShape}-${columnCount}`}
       ref={listRef}
