@@ -9,10 +9,11 @@ import PathLegendSample from '@/components/course-map/PathLegendSample';
 import Icon, { type IconName } from '@/components/Icon';
 import SwitchRow from '@/components/SwitchRow';
 import { SPACING } from '@/constants/theme';
+import { hasPath, PATH_KINDS } from '@/domain/course/pathKinds';
 import type { Course, PathKind } from '@/domain/course/types';
 import { listSetNumbers } from '@/domain/numbering/numberSets';
 
-import { hasPath, PATH_KINDS, type ExportOptions } from './exportOptions';
+import type { ExportOptions } from './exportOptions';
 
 type Props = {
   course: Course;

@@ -1,7 +1,4 @@
-import { getEntries } from '@/domain/course/getEntries';
 import type { Course, PathKind } from '@/domain/course/types';
-
-export const PATH_KINDS: PathKind[] = ['dog', 'handler', 'judge'];
 
 export type ExportOptions = {
   /** A crew copy shows coordinates and equipment, and nothing that reveals the sequence. */
@@ -12,13 +9,6 @@ export type ExportOptions = {
   showCourseTimes: boolean;
   showLabels: boolean;
 };
-
-export function hasPath(course: Course, setNo: number, kind: PathKind): boolean {
-  if (kind === 'dog') return getEntries(course, setNo).length > 1;
-  return course.paths.some(
-    (path) => path.setNo === setNo && path.kind === kind && path.points.length > 1,
-  );
-}
 
 /** `hiddenPaths` is a comma-separated list of path kinds. */
 export function createExportOptions(course: Course, hiddenPaths = ''): ExportOptions {

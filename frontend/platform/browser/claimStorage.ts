@@ -1,7 +1,8 @@
 import { createStore, get, getMany, promisifyRequest } from 'idb-keyval';
 
+import { createRandomUuid } from '@/domain/course/createRandomUuid';
+
 import type { KeyValueStorage } from '../services';
-import { createId } from './createId';
 
 const OWNER_ID_KEY = 'browser/ownerId';
 
@@ -16,7 +17,7 @@ export type ClaimedStorage = KeyValueStorage & {
  */
 export function claimStorage(): ClaimedStorage {
   const runTransaction = createStore('pawcours', 'entries');
-  const ownerId = createId();
+  const ownerId = createRandomUuid();
   const runningWrites = new Set<Promise<void>>();
   let isOwnerIdStored = false;
 

@@ -1,11 +1,11 @@
 import { getBuildSettings, resolveSiteApiUrl } from '@/config/api';
+import { createRandomUuid } from '@/domain/course/createRandomUuid';
 
 import { createServerConnection } from '../createServerConnection';
 import type { KeyValueStorage, Services } from '../services';
 import BrowserDatePicker from './BrowserDatePicker';
 import { clipboard } from './clipboard';
 import { connectivity } from './connectivity';
-import { createId } from './createId';
 import { createTokenStorage } from './createTokenStorage';
 import { desktopInput } from './desktopInput';
 import { enableIconTooltips } from './enableIconTooltips';
@@ -29,7 +29,7 @@ export function createBrowserServices(storage: KeyValueStorage): Services {
     datePicker: { presentation: 'inline', Component: BrowserDatePicker },
     desktopInput,
     laysOutCoveredScreens: false,
-    createId,
+    createId: createRandomUuid,
     getDeviceLocales: () => [...navigator.languages],
     setPageLanguage,
     playHaptic: () => undefined,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import PathLegendSample from '@/components/course-map/PathLegendSample';
 import FieldLabel from '@/components/FieldLabel';
 import SwitchRow from '@/components/SwitchRow';
-import { PATH_KINDS } from '@/features/export/exportOptions';
+import { PATH_KINDS } from '@/domain/course/pathKinds';
 
 import ToolRow from '../inspector/ToolRow';
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';

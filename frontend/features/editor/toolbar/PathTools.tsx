@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PATH_KINDS } from '@/domain/course/pathKinds';
+
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 import NestedToolStrip from './NestedToolStrip';
 import type { Tool } from './tool';

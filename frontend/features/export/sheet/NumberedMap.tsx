@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import CourseMap from '@/components/course-map/CourseMap';
 import type { ViewSize } from '@/domain/camera/projection';
+import { hasPath, PATH_KINDS } from '@/domain/course/pathKinds';
 import type { Course } from '@/domain/course/types';
 
-import { hasPath, PATH_KINDS, type ExportOptions } from '../exportOptions';
+import type { ExportOptions } from '../exportOptions';
 import SheetLegend from './SheetLegend';
 
 type Props = { course: Course; options: ExportOptions; mapSize: ViewSize; scale: number };

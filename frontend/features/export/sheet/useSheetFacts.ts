@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/components/useFormatters';
 import { getEntries } from '@/domain/course/getEntries';
+import { hasPath } from '@/domain/course/pathKinds';
 import type { Course, Units } from '@/domain/course/types';
 import { listSetNumbers } from '@/domain/numbering/numberSets';
 import { buildDogPath } from '@/domain/path/buildDogPath';
 import { calculateCourseTimes } from '@/domain/rules/calculateCourseTimes';
 
-import { hasPath, type ExportOptions } from '../exportOptions';
+import type { ExportOptions } from '../exportOptions';
 
 type SheetFact = { label: string; value: string };
 

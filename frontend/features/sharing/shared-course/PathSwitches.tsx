@@ -6,8 +6,8 @@ import Card from '@/components/Card';
 import PathLegendSample from '@/components/course-map/PathLegendSample';
 import SwitchRow from '@/components/SwitchRow';
 import { SPACING } from '@/constants/theme';
+import { hasPath, PATH_KINDS } from '@/domain/course/pathKinds';
 import type { Course, PathKind } from '@/domain/course/types';
-import { hasPath, PATH_KINDS } from '@/features/export/exportOptions';
 
 type Props = {
   course: Course;
