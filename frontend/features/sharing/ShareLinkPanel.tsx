@@ -11,20 +11,20 @@ import { useSyncStatus } from '@/features/sync/hooks';
 
 import { createLayoutCourse } from './createLayoutCourse';
 import QrCode from './QrCode';
-import RevokeLinkButton from './RevokeLinkButton';
 import ShareLinkActions from './ShareLinkActions';
+import { useShareLinkMutations, useShareLinkQuery } from './shareLinkQueries';
 import SharePanel, { QR_CODE_SIZE, THUMBNAIL_SIZE } from './SharePanel';
 import UnsyncedNotice from './UnsyncedNotice';
-import { useShareLink } from './useShareLink';
 
-type Props = { record: CourseRecord; kind: Schemas['ShareKind'] };
+type Props = { record: CourseRecord; kind: Schemas['ShareKind']; onRevoke: () => void };
 
-export default function ShareLinkPanel({ record, kind }: Props): ReactElement {
+export default function ShareLinkPanel({ record, kind, onRevoke }: Props): ReactElement {
   const { t } = useTranslation();
   const { isOnline } = useSyncStatus();
   const { course } = record;
   const isUploaded = record.base !== null;
-  const { linkQuery, creation, revocation } = useShareLink(course.id, kind, isUploaded && isOnline);
+  const linkQuery = useShareLinkQuery(course.id, kind, isUploaded && isOnline);
+  const { creation } = useShareLinkMutations(course.id, kind);
   const description = t(`sharing.descriptions.${kind}`);
 
   if (linkQuery.data) {
@@ -36,7 +36,7 @@ export default function ShareLinkPanel({ record, kind }: Props): ReactElement {
       >
         <UnsyncedNotice record={record} />
         <ShareLinkActions url={url} />
-        <RevokeLinkButton revocation={revocation} />
+        <Button label={t('sharing.revoke.open')} variant="link" onPress={onRevoke} />
       </SharePanel>
     );
   }

@@ -66,6 +66,23 @@ test('a link is revoked after confirmation', async () => {
   expect(screen.queryByText(url)).toBeNull();
 });
 
+test('the revocation dialog replaces the sheet', async () => {
+  const { url } = await renderSheetWithLink();
+
+  await pressControl('Revoke link');
+
+  expect(screen.queryByText(url, { includeHiddenElements: true })).toBeNull();
+});
+
+test('a cancelled revocation returns to the link', async () => {
+  const { url } = await renderSheetWithLink();
+  await pressControl('Revoke link');
+
+  await pressControl('Cancel');
+
+  expect(await screen.findByText(url)).toBeOnTheScreen();
+});
+
 test('a failed revocation is reported in the dialog', async () => {
   const { services } = await renderSheetWithLink();
   await act(async () => services.setOnline(false));

@@ -7,6 +7,7 @@ import { useCourseRecord } from '@/features/courses/store/hooks';
 import { usePrioritizeThumbnail } from '@/features/sync/hooks';
 
 import CourseFilePanel from './CourseFilePanel';
+import RevokeLinkDialog from './RevokeLinkDialog';
 import ShareLinkPanel from './ShareLinkPanel';
 
 const TABS = ['full', 'crew', 'file'] as const;
@@ -16,10 +17,16 @@ type Props = { courseId: string; onClose: () => void };
 export default function ShareSheet({ courseId, onClose }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [tab, setTab] = useState<(typeof TABS)[number]>('full');
+  const [isRevoking, setIsRevoking] = useState(false);
   const record = useCourseRecord(courseId);
   // A messenger fetches the thumbnail for its preview as soon as the link is sent.
   usePrioritizeThumbnail(courseId);
   if (!record) return null;
+
+  // The dialog replaces the sheet: iOS can leave a modal open if it unmounts with a nested one.
+  if (isRevoking && tab !== 'file') {
+    return <RevokeLinkDialog courseId={courseId} kind={tab} onClose={() => setIsRevoking(false)} />;
+  }
 
   return (
     <Sheet title={t('sharing.title', { title: record.course.title })} onClose={onClose}>
@@ -33,7 +40,7 @@ export default function ShareSheet({ courseId, onClose }: Props): ReactElement |
       {tab === 'file' ? (
         <CourseFilePanel course={record.course} />
       ) : (
-        <ShareLinkPanel key={tab} record={record} kind={tab} />
+        <ShareLinkPanel key={tab} record={record} kind={tab} onRevoke={() => setIsRevoking(true)} />
       )}
     </Sheet>
   );

@@ -12,21 +12,37 @@ import { useApiClient } from '@/features/auth/session/hooks';
 
 type ShareLink = Schemas['ShareLink'];
 
-type ShareLinkRequests = {
-  /** `data` is null if the course has no link of this kind. */
-  linkQuery: UseQueryResult<ShareLink | null>;
+type ShareLinkMutations = {
   creation: UseMutationResult<ShareLink, Error, void>;
   revocation: UseMutationResult<void, Error, void>;
 };
 
-export function useShareLink(
+function getQueryKey(courseId: string): string[] {
+  return ['shareLinks', courseId];
+}
+
+/** `data` is null if the course has no link of this `kind`. */
+export function useShareLinkQuery(
   courseId: string,
   kind: Schemas['ShareKind'],
   isEnabled: boolean,
-): ShareLinkRequests {
+): UseQueryResult<ShareLink | null> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: getQueryKey(courseId),
+    queryFn: () => listShareLinks(client, courseId),
+    select: (links) => links.find((link) => link.kind === kind) ?? null,
+    enabled: isEnabled,
+  });
+}
+
+export function useShareLinkMutations(
+  courseId: string,
+  kind: Schemas['ShareKind'],
+): ShareLinkMutations {
   const client = useApiClient();
   const queryClient = useQueryClient();
-  const queryKey = ['shareLinks', courseId];
+  const queryKey = getQueryKey(courseId);
 
   async function replaceCachedLink(link: ShareLink | null): Promise<void> {
     await queryClient.cancelQueries({ queryKey });
@@ -35,12 +51,6 @@ export function useShareLink(
     );
   }
 
-  const linkQuery = useQuery({
-    queryKey,
-    queryFn: () => listShareLinks(client, courseId),
-    select: (links) => links.find((link) => link.kind === kind) ?? null,
-    enabled: isEnabled,
-  });
   const creation = useMutation({
     mutationFn: () => createShareLink(client, courseId, kind),
     onSuccess: (link) => replaceCachedLink(link),
@@ -50,5 +60,5 @@ export function useShareLink(
     onSuccess: () => replaceCachedLink(null),
   });
 
-  return { linkQuery, creation, revocation };
+  return { creation, revocation };
 }
