@@ -1,5 +1,5 @@
 import { startApi } from './support/backend';
-import { findFreePort, findLanHost } from './support/network';
+import { assertPortIsFree, findLanHost } from './support/network';
 import { FRONTEND_DIRECTORY } from './support/paths';
 import { startProcess } from './support/processes';
 import { runScript } from './support/runScript';
@@ -9,7 +9,7 @@ const API_PORT = 8000;
 const EXPO_PORT = 8081;
 
 runScript(async (expoArguments) => {
-  await Promise.all([findFreePort(API_PORT), findFreePort(EXPO_PORT)]);
+  await Promise.all([assertPortIsFree(API_PORT), assertPortIsFree(EXPO_PORT)]);
 
   const api = await startApi(API_PORT, [], {
     env: { PUBLIC_BASE_URL: process.env.PUBLIC_BASE_URL || `http://${findLanHost()}:${EXPO_PORT}` },

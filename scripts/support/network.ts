@@ -3,8 +3,8 @@ import { networkInterfaces } from 'node:os';
 
 const VIRTUAL_INTERFACE_PATTERN = /^(br|docker|tailscale|tap|tun|utun|vbox|veth|virbr|vmnet|wg)/i;
 
-/** Resolves with `port` if it is free and rejects if not. Port 0 resolves with any free port. */
-export function findFreePort(port = 0): Promise<number> {
+/** Binds and releases `port`, and resolves with its number. Port 0 binds any free port. */
+function probePort(port: number): Promise<number> {
   return new Promise((resolve, reject) => {
     const server = createServer();
     server.on('error', () =>
@@ -15,6 +15,14 @@ export function findFreePort(port = 0): Promise<number> {
       server.close(() => resolve(address.port));
     });
   });
+}
+
+export function findFreePort(): Promise<number> {
+  return probePort(0);
+}
+
+export async function assertPortIsFree(port: number): Promise<void> {
+  await probePort(port);
 }
 
 /** Returns the address at which other devices on the local network reach this computer. */

@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -17,7 +17,8 @@ export async function runWithTestServer(
 ): Promise<void> {
   const port = await findFreePort();
   const baseUrl = `http://127.0.0.1:${port}`;
-  const mailDirectory = await mkdtemp(path.join(tmpdir(), 'pawcours-mail-'));
+  const mailDirectory = mkdtempSync(path.join(tmpdir(), 'pawcours-mail-'));
+  process.once('exit', () => rmSync(mailDirectory, { recursive: true }));
   const api = await startApi(port, ['--temporary-database'], {
     env: {
       API_HOST: '127.0.0.1',
@@ -33,6 +34,5 @@ export async function runWithTestServer(
     await task({ baseUrl, mailDirectory });
   } finally {
     await api.stop();
-    await rm(mailDirectory, { recursive: true });
   }
 }
