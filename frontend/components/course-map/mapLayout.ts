@@ -23,7 +23,7 @@ export function chooseSymbolScale(projection: Projection): number {
 }
 
 /** Points from the top right corner of the view that a permanent button covers. */
-const CORNER_BUTTON_SIZE = 42;
+const CORNER_BUTTON_SIZE = 50;
 
 export type FitOptions = { isRotated?: boolean; symbolScale?: number; hasCornerButton?: boolean };
 

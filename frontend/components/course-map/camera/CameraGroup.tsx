@@ -11,6 +11,7 @@ type Props = { camera: MapCamera; children: ReactNode };
 /**
  * Moves `children`, drawn with `camera.projection`, with the live camera. The inner group undoes
  * the settled camera and changes in the same commit as the children, so settling never flickers.
+ * It must be a direct child of the Svg: Android scales a nested group around the view's centre.
  */
 export default function CameraGroup({ camera, children }: Props): ReactElement {
   const { liveCamera, settledCamera } = camera;
