@@ -38,6 +38,7 @@ export default function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      dimsWhenDisabled={!isLoading}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], isCompact && styles.compact, style]}
     >

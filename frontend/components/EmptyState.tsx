@@ -10,6 +10,8 @@ import ColliePortrait from './illustrations/ColliePortrait';
 import { useLayout } from './useLayout';
 
 const SHORT_WINDOW_HEIGHT = 700;
+/** In a sheet on a phone in landscape, the picture would push the text out of view. */
+const COMPACT_PICTURE_MIN_WINDOW_HEIGHT = 480;
 
 type Props = {
   title: string;
@@ -30,12 +32,15 @@ export default function EmptyState({
   isCompact = false,
 }: Props): ReactElement {
   const { height } = useLayout();
+  const hasPicture = !isCompact || height >= COMPACT_PICTURE_MIN_WINDOW_HEIGHT;
   return (
     <View style={styles.container}>
-      <ColliePortrait
-        size={isCompact || height < SHORT_WINDOW_HEIGHT ? 104 : 160}
-        isHeadTilted={isError}
-      />
+      {hasPicture && (
+        <ColliePortrait
+          size={isCompact || height < SHORT_WINDOW_HEIGHT ? 104 : 160}
+          isHeadTilted={isError}
+        />
+      )}
       <View style={styles.text}>
         <AppText role="heading" variant="title" isCentered>
           {title}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
+import { COLORS, SIZES, SPACING } from '@/constants/theme';
 
 import FieldScrollView from './FieldScrollView';
 import { useHasRoomForBars } from './useHasRoomForBars';
@@ -32,5 +32,11 @@ export default function FormScrollView({ children, footer }: Props): ReactElemen
 const styles = StyleSheet.create({
   contentHeight: { flexGrow: 0 },
   content: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopColor: COLORS.border,
+    borderTopWidth: SIZES.borderWidth,
+  },
 });

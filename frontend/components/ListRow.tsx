@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type Role } from 'react-native';
 
-import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
+import { COLORS, DISABLED_OPACITY, RADII, SIZES, SPACING } from '@/constants/theme';
 
 import AppText from './AppText';
 import { getSelectionProps } from './getSelectionProps';
@@ -33,18 +33,25 @@ export default function ListRow({
   isDisabled = false,
 }: Props): ReactElement {
   const color = isDestructive ? 'danger' : 'text';
+  // The description stays legible, because it says why a row is disabled.
+  const dimmedStyle = isDisabled && styles.dimmed;
   const isSelectedOption = role === 'radio' && isSelected;
   return (
     <PressableSurface
       {...getSelectionProps(role, isSelected)}
       disabled={isDisabled}
+      dimsWhenDisabled={false}
       onPress={() => onPress()}
       style={[styles.row, isSelectedOption && styles.selected]}
       hoverStyle={styles.selected}
     >
-      {typeof icon === 'string' ? <Icon name={icon} color={color} /> : icon}
+      {icon && (
+        <View style={dimmedStyle}>
+          {typeof icon === 'string' ? <Icon name={icon} color={color} /> : icon}
+        </View>
+      )}
       <View style={styles.text}>
-        <AppText variant="strong" color={color}>
+        <AppText variant="strong" color={color} style={dimmedStyle}>
           {label}
         </AppText>
         {description ? (
@@ -53,7 +60,7 @@ export default function ListRow({
           </AppText>
         ) : null}
       </View>
-      {trailing}
+      {trailing ? <View style={dimmedStyle}>{trailing}</View> : null}
       {isSelectedOption && <Icon name="checkmark" />}
     </PressableSurface>
   );
@@ -70,5 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.segment,
   },
   selected: { backgroundColor: COLORS.selectedRow },
+  dimmed: { opacity: DISABLED_OPACITY },
   text: { flex: 1 },
 });

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   content: { flex: 1, gap: 6, paddingVertical: 10 },
-  action: { maxWidth: '40%', paddingHorizontal: 0 },
+  action: { maxWidth: '32%', paddingHorizontal: 0 },
 });

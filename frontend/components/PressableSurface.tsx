@@ -7,15 +7,20 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { DISABLED_OPACITY } from '@/constants/theme';
+
 type Props = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
   hoverStyle?: StyleProp<ViewStyle>;
+  /** Pass false where a disabled control shows progress or a reason that must stay legible. */
+  dimsWhenDisabled?: boolean;
 };
 
 /** A `Pressable` with the app's hover, pressed and disabled feedback. Its default role is button. */
 export default function PressableSurface({
   style,
   hoverStyle,
+  dimsWhenDisabled = true,
   disabled,
   ...pressableProps
 }: Props): ReactElement {
@@ -27,7 +32,7 @@ export default function PressableSurface({
         style,
         hovered && (hoverStyle ?? styles.hovered),
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && dimsWhenDisabled && styles.disabled,
       ]}
       {...pressableProps}
     />
@@ -37,5 +42,5 @@ export default function PressableSurface({
 const styles = StyleSheet.create({
   hovered: { filter: 'brightness(0.97)' },
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -63,6 +63,7 @@ export const FONTS = {
 
 export const TYPOGRAPHY = {
   display: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 36 },
+  headline: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 32 },
   title: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26 },
   heading: { fontFamily: FONTS.bold, fontSize: 17, lineHeight: 23 },
   strong: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22 },
@@ -93,6 +94,8 @@ export const SIZES = {
   formMaxWidth: 560,
   pageMaxWidth: 1240,
 } as const;
+
+export const DISABLED_OPACITY = 0.4;
 
 export const SHADOWS = {
   floating: '0px 4px 12px rgba(139, 115, 85, 0.28)',
