@@ -5,12 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@/components/AppText';
 import Chip from '@/components/Chip';
+import MeasuredView from '@/components/course-map/camera/MeasuredView';
 import MeadowScene from '@/components/illustrations/MeadowScene';
 import { useLayout } from '@/components/useLayout';
 import { ILLUSTRATION_COLORS, SPACING } from '@/constants/theme';
 import { useLanguage } from '@/context/LanguageContext';
 import LanguageSheet from '@/features/settings/LanguageSheet';
 import { LANGUAGE_NAMES } from '@/locales/languages';
+
+/** In less height, the card would cover most of the collie. */
+const MIN_SCENE_HEIGHT = 96;
 
 /** The app's name over the meadow, with the language picker. It shrinks as the keyboard opens. */
 export default function AuthHero(): ReactElement {
@@ -43,7 +47,9 @@ export default function AuthHero(): ReactElement {
         </AppText>
       </View>
       <View style={styles.scene}>
-        <MeadowScene />
+        <MeasuredView testID="meadow-scene">
+          {({ height }) => height >= MIN_SCENE_HEIGHT && <MeadowScene />}
+        </MeasuredView>
       </View>
       {isLanguageSheetOpen && <LanguageSheet onClose={() => setIsLanguageSheetOpen(false)} />}
     </View>

@@ -48,5 +48,6 @@ export default function CourseFacts({ course, setNo }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  fact: { width: '50%', paddingHorizontal: SPACING.xs },
+  // A value that is wider than its column takes a whole row.
+  fact: { minWidth: '50%', maxWidth: '100%', paddingHorizontal: SPACING.xs },
 });

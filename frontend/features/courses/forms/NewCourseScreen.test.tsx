@@ -66,3 +66,16 @@ test('a blank title is refused', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Give the course a title');
 });
+
+test('Back asks before it discards a typed title', async () => {
+  await renderApp({ path: '/new' });
+  await fillField('Title', 'Club night');
+
+  await pressControl('Back');
+  await pressControl('Keep editing');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Club night');
+
+  await pressControl('Back');
+  await pressControl('Discard');
+  expect(await screen.findByText('No courses yet')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
@@ -13,8 +13,10 @@ import Screen from '@/components/Screen';
 import ScreenHeader from '@/components/ScreenHeader';
 import TextField from '@/components/TextField';
 import UnitsControl from '@/components/UnitsControl';
+import { useFormLayout } from '@/components/useFormLayout';
+import { useLayout } from '@/components/useLayout';
 import type { ScreenProps } from '@/config/routes';
-import { SIZES, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import { createCourse } from '@/domain/course/createCourse';
 import type { Course, CourseType, Units } from '@/domain/course/types';
@@ -27,6 +29,7 @@ import CourseTypeControl from './CourseTypeControl';
 import RingPreview from './RingPreview';
 import RingSizeFields from './RingSizeFields';
 import { findRingSizeErrors, parseRingSize, type RingSizeValues } from './ringSizeValues';
+import UnsavedChangesGuard from './UnsavedChangesGuard';
 
 type FormValues = RingSizeValues & { title: string; type: CourseType };
 
@@ -60,6 +63,10 @@ export default function NewCourseScreen({ navigation }: ScreenProps<'NewCourse'>
   const user = useCurrentUser();
   const { saveCourse } = useCourseActions();
   const [courseId] = useState(createId);
+  const [isCreated, setIsCreated] = useState(false);
+  const { isLandscape, isTablet } = useLayout();
+  const { hasTwoColumns, maxWidth } = useFormLayout();
+  const hasSidePreview = hasTwoColumns && isLandscape;
 
   const form = useFormik<FormValues>({
     initialValues: {
@@ -72,7 +79,7 @@ export default function NewCourseScreen({ navigation }: ScreenProps<'NewCourse'>
     validate: (values) => findRingSizeErrors(values, t),
     onSubmit: (values) => {
       saveCourse(createCourseFromValues(courseId, values));
-      navigation.replace('Editor', { courseId });
+      setIsCreated(true);
     },
   });
   const { values } = form;
@@ -81,50 +88,83 @@ export default function NewCourseScreen({ navigation }: ScreenProps<'NewCourse'>
     (preset) => preset.width === values.width && preset.length === values.length,
   );
 
+  // Leaving waits for the render in which the guard below is lifted.
+  useEffect(() => {
+    if (isCreated) navigation.replace('Editor', { courseId });
+  }, [isCreated, navigation, courseId]);
+
   /** A size that the user typed is kept. A preset gives way to the other unit's default. */
   function changeUnits(units: Units): void {
     void form.setValues({ ...values, units, ...(selectedPreset && RING_PRESETS[units][0]) });
   }
 
   return (
-    <Screen maxWidth={SIZES.formMaxWidth}>
+    <Screen maxWidth={maxWidth}>
       <ScreenHeader title={t('courses.newCourse')} />
       <FormScrollView
         footer={
-          <Button label={t('courses.create')} isDisabled={!isSizeValid} onPress={form.submitForm} />
+          <Button
+            label={t('courses.create')}
+            isDisabled={!isSizeValid}
+            onPress={form.submitForm}
+            style={hasTwoColumns && styles.wideCreateButton}
+          />
         }
       >
-        <TextField
-          {...getFieldProps(form, 'title')}
-          label={t('courses.fields.title')}
-          placeholder={t('courses.fields.titlePlaceholder')}
-          enterKeyHint="done"
-        />
-        <CourseTypeControl
-          value={values.type}
-          onChange={(type) => form.setFieldValue('type', type)}
-        />
-        <UnitsControl value={values.units} onChange={changeUnits} />
-        <View style={styles.ringSize}>
-          <RingSizeFields form={form} />
-          <ChipGroup role="radiogroup" aria-label={t('courses.fields.ringPresets')}>
-            {RING_PRESETS[values.units].map((preset, index) => (
-              <Chip
-                key={index}
-                role="radio"
-                label={`${preset.width} × ${preset.length} ${values.units}`}
-                isSelected={preset === selectedPreset}
-                onPress={() => form.setValues({ ...values, ...preset })}
-              />
-            ))}
-          </ChipGroup>
+        <View style={[styles.columns, hasSidePreview && styles.twoColumns]}>
+          <View style={[styles.fields, hasSidePreview && styles.fieldColumn]}>
+            <TextField
+              {...getFieldProps(form, 'title')}
+              label={t('courses.fields.title')}
+              placeholder={t('courses.fields.titlePlaceholder')}
+              enterKeyHint="done"
+            />
+            <CourseTypeControl
+              value={values.type}
+              onChange={(type) => form.setFieldValue('type', type)}
+            />
+            <UnitsControl value={values.units} onChange={changeUnits} />
+            <View style={styles.ringSize}>
+              <RingSizeFields form={form} />
+              <ChipGroup role="radiogroup" aria-label={t('courses.fields.ringPresets')}>
+                {RING_PRESETS[values.units].map((preset, index) => (
+                  <Chip
+                    key={index}
+                    role="radio"
+                    label={`${preset.width} × ${preset.length} ${values.units}`}
+                    isSelected={preset === selectedPreset}
+                    onPress={() => form.setValues({ ...values, ...preset })}
+                  />
+                ))}
+              </ChipGroup>
+            </View>
+          </View>
+          <RingPreview
+            course={isSizeValid ? createCourseFromValues(courseId, values) : null}
+            style={[
+              styles.preview,
+              isTablet && styles.tabletPreview,
+              hasSidePreview && styles.previewColumn,
+            ]}
+          />
         </View>
-        {isSizeValid && <RingPreview course={createCourseFromValues(courseId, values)} />}
       </FormScrollView>
+      <UnsavedChangesGuard
+        hasUnsavedChanges={!isCreated && cleanText(values.title) !== ''}
+        message={t('courses.discard.newCourseMessage')}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  columns: { gap: SPACING.lg },
+  twoColumns: { flexDirection: 'row', gap: SPACING.xl },
+  fields: { gap: SPACING.lg },
+  fieldColumn: { width: 340 },
+  preview: { height: 230 },
+  tabletPreview: { height: 440 },
+  previewColumn: { flex: 1 },
+  wideCreateButton: { alignSelf: 'flex-end', minWidth: 220 },
   ringSize: { gap: SPACING.xs },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/Button';
 import FieldMessage from '@/components/FieldMessage';
+import FormColumns from '@/components/FormColumns';
 import FormScrollView from '@/components/FormScrollView';
 import { getFieldProps } from '@/components/getFieldProps';
 import Notice from '@/components/Notice';
@@ -11,9 +12,9 @@ import Screen from '@/components/Screen';
 import ScreenHeader from '@/components/ScreenHeader';
 import Section from '@/components/Section';
 import TextField from '@/components/TextField';
+import { useFormLayout } from '@/components/useFormLayout';
 import { useGoBack } from '@/components/useGoBack';
-import { useLayout } from '@/components/useLayout';
-import { SIZES, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { StoredValue } from '@/context/useStoredValue';
 import type { Course } from '@/domain/course/types';
 import { listFacetValues } from '@/domain/library/listFacetValues';
@@ -28,14 +29,11 @@ import RingSection from './RingSection';
 import UnsavedChangesGuard from './UnsavedChangesGuard';
 import { usePropertiesForm } from './usePropertiesForm';
 
-const TWO_COLUMN_MIN_WIDTH = 780;
-const TWO_COLUMN_MAX_WIDTH = 1040;
-
 type Props = { course: Course; storedDraft: StoredValue<PropertyDraft | null> };
 
 export default function PropertiesForm({ course, storedDraft }: Props): ReactElement {
   const { t } = useTranslation();
-  const hasTwoColumns = useLayout().width >= TWO_COLUMN_MIN_WIDTH;
+  const { hasTwoColumns, maxWidth } = useFormLayout();
   const libraryCourses = useCourseRecords()
     .map((record) => record.course)
     .filter(({ deletedAt }) => !deletedAt);
@@ -50,27 +48,25 @@ export default function PropertiesForm({ course, storedDraft }: Props): ReactEle
   }, [isSaved]);
 
   const footer = (
-    <>
+    <View style={[styles.footer, hasTwoColumns && styles.wideFooter]}>
       {form.submitCount > 0 && !form.isValid && (
-        <FieldMessage error={t('courses.errors.checkFields')} />
+        <View style={hasTwoColumns && styles.wideError}>
+          <FieldMessage error={t('courses.errors.checkFields')} />
+        </View>
       )}
-      <Button
-        label={t('common.save')}
-        onPress={form.submitForm}
-        style={hasTwoColumns && styles.wideSaveButton}
-      />
-    </>
+      <Button label={t('common.save')} onPress={form.submitForm} style={styles.saveButton} />
+    </View>
   );
 
   return (
-    <Screen maxWidth={hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : SIZES.formMaxWidth}>
+    <Screen maxWidth={maxWidth}>
       <ScreenHeader title={t('courses.properties.title')} subtitle={course.title} />
       <FormScrollView footer={footer}>
         {isDraftResumed && hasUnsavedChanges && (
           <Notice tone="selection" message={t('courses.discard.message')} />
         )}
-        <View style={[styles.columns, hasTwoColumns && styles.twoColumns]}>
-          <View style={[styles.column, hasTwoColumns && styles.halfColumn]}>
+        <FormColumns
+          left={
             <Section title={t('courses.properties.courseSection')}>
               <TextField {...getFieldProps(form, 'title')} label={t('courses.fields.title')} />
               <CourseTypeControl
@@ -81,31 +77,34 @@ export default function PropertiesForm({ course, storedDraft }: Props): ReactEle
               <HeightField form={form} />
               <LabelsField form={form} knownLabels={knownLabels} />
             </Section>
-          </View>
-          <View style={[styles.column, hasTwoColumns && styles.halfColumn]}>
-            <Section title={t('courses.properties.eventSection')}>
-              <TextField
-                {...getFieldProps(form, 'club')}
-                label={t('courses.fields.club')}
-                autoCapitalize="words"
-              />
-              <TextField {...getFieldProps(form, 'event')} label={t('courses.fields.event')} />
-              <EventDateField
-                value={form.values.eventDate}
-                onChange={(date) => form.setFieldValue('eventDate', date)}
-              />
-              <TextField
-                {...getFieldProps(form, 'judge')}
-                label={t('courses.fields.judge')}
-                autoCapitalize="words"
-              />
-            </Section>
-            <RingSection form={form} course={course} />
-          </View>
-        </View>
+          }
+          right={
+            <>
+              <Section title={t('courses.properties.eventSection')}>
+                <TextField
+                  {...getFieldProps(form, 'club')}
+                  label={t('courses.fields.club')}
+                  autoCapitalize="words"
+                />
+                <TextField {...getFieldProps(form, 'event')} label={t('courses.fields.event')} />
+                <EventDateField
+                  value={form.values.eventDate}
+                  onChange={(date) => form.setFieldValue('eventDate', date)}
+                />
+                <TextField
+                  {...getFieldProps(form, 'judge')}
+                  label={t('courses.fields.judge')}
+                  autoCapitalize="words"
+                />
+              </Section>
+              <RingSection form={form} course={course} />
+            </>
+          }
+        />
       </FormScrollView>
       <UnsavedChangesGuard
         hasUnsavedChanges={hasUnsavedChanges}
+        message={t('courses.discard.message')}
         onDiscard={() => storedDraft.setValue(null)}
       />
     </Screen>
@@ -113,9 +112,8 @@ export default function PropertiesForm({ course, storedDraft }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  columns: { gap: SPACING.xl },
-  twoColumns: { flexDirection: 'row', gap: SPACING.xxl },
-  column: { gap: SPACING.xl },
-  halfColumn: { flex: 1 },
-  wideSaveButton: { alignSelf: 'flex-end', minWidth: 220 },
+  footer: { gap: SPACING.sm },
+  wideFooter: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  wideError: { width: 260 },
+  saveButton: { minWidth: 220 },
 });

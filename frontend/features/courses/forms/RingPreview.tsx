@@ -1,25 +1,33 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import Card from '@/components/Card';
+import MeasuredView from '@/components/course-map/camera/MeasuredView';
 import CourseMap from '@/components/course-map/CourseMap';
-import { useMeasuredWidth } from '@/components/useMeasuredWidth';
+import Icon from '@/components/Icon';
+import { SPACING } from '@/constants/theme';
 import type { Course } from '@/domain/course/types';
 
-const PREVIEW_HEIGHT = 220;
+type Props = {
+  /** Null while the ring size is invalid. */
+  course: Course | null;
+  style?: StyleProp<ViewStyle>;
+};
 
-type Props = { course: Course };
-
-export default function RingPreview({ course }: Props): ReactElement {
-  const { width, onLayout } = useMeasuredWidth();
+export default function RingPreview({ course, style }: Props): ReactElement {
   return (
-    <View aria-hidden onLayout={onLayout} style={styles.preview}>
-      {width > 0 && (
-        <CourseMap course={course} width={width} height={PREVIEW_HEIGHT} setNo={null} />
+    <Card aria-hidden style={[styles.preview, style]}>
+      {course ? (
+        <MeasuredView testID="ring-preview">
+          {(viewSize) => <CourseMap course={course} {...viewSize} setNo={null} />}
+        </MeasuredView>
+      ) : (
+        <Icon name="resize" size={56} color="borderStrong" />
       )}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { height: PREVIEW_HEIGHT },
+  preview: { alignItems: 'center', justifyContent: 'center', padding: SPACING.sm },
 });

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from '@/components/ConfirmDialog';
 
-type Props = { hasUnsavedChanges: boolean; onDiscard: () => void };
+type Props = { hasUnsavedChanges: boolean; message: string; onDiscard?: () => void };
 
 /** Asks before any kind of back navigation discards what the user typed. */
 export default function UnsavedChangesGuard({
   hasUnsavedChanges,
+  message,
   onDiscard,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
@@ -20,13 +21,13 @@ export default function UnsavedChangesGuard({
   return (
     <ConfirmDialog
       title={t('courses.discard.title')}
-      message={t('courses.discard.message')}
+      message={message}
       confirmLabel={t('courses.discard.confirm')}
       cancelLabel={t('courses.discard.cancel')}
       isDestructive
       onConfirm={() => {
         setBlockedAction(null);
-        onDiscard();
+        onDiscard?.();
         navigation.dispatch(blockedAction);
       }}
       onClose={() => setBlockedAction(null)}

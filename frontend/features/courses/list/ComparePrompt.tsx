@@ -8,15 +8,18 @@ import Card from '@/components/Card';
 import Icon from '@/components/Icon';
 import { SHADOWS, SIZES, SPACING } from '@/constants/theme';
 
+import { useListLayout } from './useListLayout';
+
 type Props = { hasSourceCourse: boolean; onCancel: () => void };
 
 /** Says which of the two courses to pick next. */
 export default function ComparePrompt({ hasSourceCourse, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isWide } = useListLayout();
   return (
     <View style={styles.overlay}>
       <Card isSelected style={styles.prompt}>
-        <Icon name="git-compare-outline" size={26} />
+        {isWide && <Icon name="git-compare-outline" size={26} />}
         <View aria-live="polite" style={styles.text}>
           <AppText variant="caption" color="textSecondary">
             {t('courses.compare.step', { step: hasSourceCourse ? 2 : 1 })}

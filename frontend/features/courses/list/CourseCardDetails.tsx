@@ -10,8 +10,7 @@ import SyncBadge from '@/features/sync/SyncBadge';
 
 import { describeCourseClass } from '../describeCourseClass';
 import type { CourseRecord } from '../store/courseRecord';
-
-const VISIBLE_LABEL_COUNT = 3;
+import { selectVisibleLabels } from './selectVisibleLabels';
 
 type Props = { record: CourseRecord };
 
@@ -19,7 +18,8 @@ export default function CourseCardDetails({ record }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatRingSize } = useFormatters();
   const { course } = record;
-  const hiddenLabelCount = course.labels.length - VISIBLE_LABEL_COUNT;
+  const visibleLabels = selectVisibleLabels(course.labels);
+  const hiddenLabelCount = course.labels.length - visibleLabels.length;
 
   return (
     <View style={styles.details}>
@@ -33,7 +33,7 @@ export default function CourseCardDetails({ record }: Props): ReactElement {
         {course.eventDate ? formatDate(course.eventDate) : formatRingSize(course, course.units)}
       </AppText>
       <View style={styles.badges}>
-        {course.labels.slice(0, VISIBLE_LABEL_COUNT).map((label, index) => (
+        {visibleLabels.map((label, index) => (
           <Badge key={index} label={label} />
         ))}
         {hiddenLabelCount > 0 && <Badge label={`+${hiddenLabelCount}`} />}

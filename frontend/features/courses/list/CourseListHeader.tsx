@@ -12,6 +12,7 @@ import { usePageTitle } from '@/components/usePageTitle';
 import { MAX_FONT_SCALE, SIZES, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 
+import HeaderAction from './HeaderAction';
 import { useListLayout } from './useListLayout';
 import { useManualSync } from './useManualSync';
 
@@ -32,11 +33,11 @@ export default function CourseListHeader({
   usePageTitle(t('courses.list.title'));
 
   return (
-    <View style={[styles.header, isTablet && styles.tabletHeader]}>
+    <View style={[styles.header, isWide && styles.wideHeader, isTablet && styles.tabletHeader]}>
       {isTablet && <ColliePortrait size={SIZES.controlHeight} />}
       <AppText
         role="heading"
-        variant={hasSyncButton && !isWide ? 'title' : 'display'}
+        variant={hasSyncButton && !isWide ? 'headline' : 'display'}
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}
         style={styles.title}
@@ -44,7 +45,7 @@ export default function CourseListHeader({
         {t('courses.list.title')}
       </AppText>
       {hasSyncButton && (
-        <IconButton
+        <HeaderAction
           icon="sync"
           label={t('courses.list.sync')}
           isDisabled={isSyncing}
@@ -52,32 +53,34 @@ export default function CourseListHeader({
         />
       )}
       {canCompare && (
-        <IconButton
+        <HeaderAction
           icon="git-compare-outline"
           label={t('courses.compare.start')}
-          variant={isComparing ? 'primary' : 'outlined'}
+          visibleLabel={t('compare.title')}
+          isActive={isComparing}
           onPress={onToggleCompare}
         />
       )}
-      <IconButton
-        icon="settings-outline"
-        label={t('settings.title')}
-        onPress={() => navigation.navigate('Settings')}
-      />
       {isWide && (
         <>
-          <IconButton
+          <HeaderAction
             icon="download-outline"
             label={t('courses.importCourses')}
             onPress={() => navigation.navigate('Import')}
           />
           <Button
+            isCompact
             icon="add"
             label={t('courses.newCourse')}
             onPress={() => navigation.navigate('NewCourse')}
           />
         </>
       )}
+      <IconButton
+        icon="settings-outline"
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
     </View>
   );
 }
@@ -86,10 +89,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  tabletHeader: { paddingVertical: SPACING.lg },
+  wideHeader: { gap: SPACING.sm },
+  tabletHeader: { gap: SPACING.sm, paddingVertical: SPACING.lg },
   title: { flex: 1 },
 });

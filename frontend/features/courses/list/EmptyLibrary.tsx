@@ -6,6 +6,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import Button from '@/components/Button';
 import EmptyState from '@/components/EmptyState';
 import LoadingState from '@/components/LoadingState';
+import { useLayout } from '@/components/useLayout';
 import { SPACING } from '@/constants/theme';
 import { useSyncStatus } from '@/features/sync/hooks';
 
@@ -15,6 +16,8 @@ import { useManualSync } from './useManualSync';
 export default function EmptyLibrary(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLandscape, isTablet } = useLayout();
+  const isSideBySide = isLandscape && !isTablet;
   const { isAwaitingFirstSync } = useSyncStatus();
   const { startSync, isSyncing } = useManualSync();
   if (isAwaitingFirstSync) return <LoadingState />;
@@ -22,9 +25,9 @@ export default function EmptyLibrary(): ReactElement {
   return (
     <ScrollView
       refreshControl={<RefreshControl refreshing={isSyncing} onRefresh={startSync} />}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isSideBySide && styles.sideBySide]}
     >
-      <View style={styles.message}>
+      <View style={[styles.message, isSideBySide && styles.sideMessage]}>
         <EmptyState
           title={t('courses.empty.title')}
           action={{
@@ -34,12 +37,14 @@ export default function EmptyLibrary(): ReactElement {
           }}
         />
       </View>
-      <ExampleCourses />
-      <Button
-        label={t('courses.empty.import')}
-        variant="link"
-        onPress={() => navigation.navigate('Import')}
-      />
+      <View style={styles.alternatives}>
+        <ExampleCourses />
+        <Button
+          label={t('courses.empty.import')}
+          variant="link"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </View>
     </ScrollView>
   );
 }
@@ -52,6 +57,9 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.lg,
   },
+  sideBySide: { flexDirection: 'row' },
+  sideMessage: { flex: 1, maxWidth: 320 },
+  alternatives: { alignItems: 'center', gap: SPACING.md },
   // Without a definite width, Yoga grows this view to the height of the whole page.
   message: { alignSelf: 'stretch' },
 });

@@ -15,14 +15,18 @@ import { createExampleCourse } from '@/domain/examples/createExampleCourse';
 import { useCurrentUser } from '@/features/auth/session/hooks';
 
 import { useCourseActions } from '../store/hooks';
+import { useListLayout } from './useListLayout';
 
 const PHONE_THUMBNAIL_SIZE = { width: 86, height: 64 };
 const TABLET_THUMBNAIL_SIZE = { width: 164, height: 112 };
+const WIDE_TABLET_THUMBNAIL_SIZE = { width: 204, height: 140 };
 
 export default function ExampleCourses(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isTablet } = useLayout();
+  const { isWide } = useListLayout();
+  const tabletThumbnailSize = isWide ? WIDE_TABLET_THUMBNAIL_SIZE : TABLET_THUMBNAIL_SIZE;
   const { createId } = useServices();
   const { units } = useCurrentUser();
   const { saveCourse } = useCourseActions();
@@ -60,7 +64,7 @@ export default function ExampleCourses(): ReactElement {
           >
             <CourseThumbnail
               course={course}
-              {...(isTablet ? TABLET_THUMBNAIL_SIZE : PHONE_THUMBNAIL_SIZE)}
+              {...(isTablet ? tabletThumbnailSize : PHONE_THUMBNAIL_SIZE)}
             />
             <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}>
               {t(`common.courseTypes.${course.type}`)}

@@ -25,19 +25,20 @@ type Props = { mine: Course; server: ServerCourse };
 
 export default function ConflictComparison({ mine, server }: Props): ReactElement {
   const { t } = useTranslation();
-  const { isLandscape } = useLayout();
+  const { isLandscape, isTablet } = useLayout();
+  const isSideBySide = isLandscape || isTablet;
   const properties = usePropertyDifferences(mine, server);
   const design = findDesignDifferences(mine, server);
   // Both maps show the same set: the first that differs, if any does.
   const [setNo = mine.activeSet] = [...design.setsWithOtherNumbers, ...design.setsWithOtherPaths];
-  const cardProps = { properties, setNo, style: isLandscape && styles.column };
+  const cardProps = { properties, setNo, style: isSideBySide && styles.column };
 
   return (
     // The content has no control, so the scroll view itself takes keyboard focus.
     <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
       <Notice message={t(`sync.conflict.explanations.${getConflictKind(mine, server)}`)} />
       <DifferenceSummary design={design} properties={properties} />
-      <View style={[styles.versions, isLandscape && styles.sideBySide]}>
+      <View style={[styles.versions, isSideBySide && styles.sideBySide]}>
         <VersionCard
           version="mine"
           course={mine}
