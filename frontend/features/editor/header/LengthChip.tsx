@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import Chip from '@/components/Chip';
 import { useFormatters } from '@/components/useFormatters';
+import { SIZES } from '@/constants/theme';
 import { useLayout } from '@/components/useLayout';
 import { buildDogPath } from '@/domain/path/buildDogPath';
 import { calculateCourseTimes } from '@/domain/rules/calculateCourseTimes';
 
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 
-/** In a narrower window the time would leave room for only one set tab. */
+/** In a narrower window the time would leave room for only one set tab. More sets need more room. */
 const MIN_WINDOW_WIDTH_FOR_TIME = { portrait: 385, landscape: 800 };
 
 /** The length of the dog path and the standard course time. Both follow the finger during a drag. */
@@ -21,7 +22,9 @@ export default function LengthChip(): ReactElement {
   const course = useEditorStore((state) => state.previewCourse ?? state.course);
   const length = formatDistance(buildDogPath(course, course.activeSet).totalLength, course.units);
   const minWindowWidth = MIN_WINDOW_WIDTH_FOR_TIME[isLandscape ? 'landscape' : 'portrait'];
-  const canShowTime = course.rules.speed !== null && width >= minWindowWidth;
+  const extraTabCount = Math.min(Math.max(course.numberSets.length - 2, 0), 2);
+  const canShowTime =
+    course.rules.speed !== null && width >= minWindowWidth + extraTabCount * SIZES.touchTarget;
   const seconds = canShowTime
     ? calculateCourseTimes(course, course.activeSet).standardSeconds
     : null;

@@ -19,6 +19,8 @@ export default function SetTabs(): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const [visibleWidth, setVisibleWidth] = useState(0);
   const setNumbers = listSetNumbers(course);
+  const isOverflowing =
+    visibleWidth > 0 && Math.ceil(visibleWidth) < setNumbers.length * SIZES.touchTarget;
   const activeIndex = setNumbers.indexOf(course.activeSet);
 
   useEffect(() => {
@@ -61,6 +63,7 @@ export default function SetTabs(): ReactElement {
           })}
         </View>
       </ScrollView>
+      {isOverflowing && <Icon name="ellipsis-horizontal" size={14} color="textSecondary" />}
       <PressableSurface
         aria-label={t('editor.sets.add')}
         disabled={!canAddNumberSet(course)}

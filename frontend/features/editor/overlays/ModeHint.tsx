@@ -5,15 +5,18 @@ import AppText from '@/components/AppText';
 import { COLORS, MAX_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 
 import { useEditorLayout } from '../useEditorLayout';
+import FadingView from './FadingView';
 import { useModeHint } from './useModeHint';
 
 export default function ModeHint(): ReactElement | null {
   const { hasSidePanel } = useEditorLayout();
   const hint = useModeHint();
   if (!hint) return null;
+  // On a phone the hint lies over the bottom ruler.
+  const Container = hint.isFirstUse && !hasSidePanel ? FadingView : View;
 
   return (
-    <View style={[styles.hint, hasSidePanel && styles.spacious]}>
+    <Container key={hint.message} style={[styles.hint, hasSidePanel && styles.spacious]}>
       <AppText
         aria-live="polite"
         variant={hasSidePanel ? 'label' : 'small'}
@@ -21,9 +24,9 @@ export default function ModeHint(): ReactElement | null {
         isCentered
         maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}
       >
-        {hint}
+        {hint.message}
       </AppText>
-    </View>
+    </Container>
   );
 }
 

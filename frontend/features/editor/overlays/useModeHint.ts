@@ -9,6 +9,8 @@ import { useEditorStore, useEditorStoreApi } from '../store/useEditorStore';
 
 type ToolName = Exclude<EditorMode, 'paths'> | PathTool | 'selectNumber';
 
+type Hint = { message: string; isFirstUse?: boolean };
+
 const NO_TOOLS: ToolName[] = [];
 
 function getToolName(state: EditorState): ToolName {
@@ -32,7 +34,7 @@ function isToolUse(toolName: ToolName, state: EditorState, previousState: Editor
 }
 
 /** Returns what the current tool needs first, or else its hint until its first use on this device. */
-export function useModeHint(): string | null {
+export function useModeHint(): Hint | null {
   const { t } = useTranslation();
   const store = useEditorStoreApi();
   const toolName = useEditorStore(getToolName);
@@ -53,9 +55,10 @@ export function useModeHint(): string | null {
     });
   }, [isFirstUse, setUsedTools, store, toolName, usedTools]);
 
-  if (insertionNumber !== null) return t('editor.hints.insertion', { number: insertionNumber });
+  if (insertionNumber !== null)
+    return { message: t('editor.hints.insertion', { number: insertionNumber }) };
   if (!hasObstacles && (toolName === 'select' || toolName === 'number'))
-    return t('editor.hints.noObstacles');
-  if (!hasDogPath && toolName === 'dog') return t('editor.hints.noDogPath');
-  return isFirstUse ? t(`editor.hints.${toolName}`) : null;
+    return { message: t('editor.hints.noObstacles') };
+  if (!hasDogPath && toolName === 'dog') return { message: t('editor.hints.noDogPath') };
+  return isFirstUse ? { message: t(`editor.hints.${toolName}`), isFirstUse } : null;
 }

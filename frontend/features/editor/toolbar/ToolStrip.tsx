@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     borderLeftColor: COLORS.borderStrong,
     borderLeftWidth: 1,
   },
-  rowButton: { flexGrow: 1, margin: 1 },
+  rowButton: { flexGrow: 1, marginVertical: 1, paddingHorizontal: 2 },
   gridButton: { flexGrow: 1, minWidth: '44%', maxWidth: '100%', minHeight: 62, margin: 1 },
 });
