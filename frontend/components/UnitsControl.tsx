@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UNITS } from '@/domain/course/enumValues';
 import type { Units } from '@/domain/course/types';
 
 import SegmentedControl from './SegmentedControl';
-
-const UNITS: Units[] = ['m', 'ft'];
 
 type Props = { value: Units; onChange: (units: Units) => void; label?: string };
 

@@ -30,7 +30,6 @@ export type ScreenProps<RouteName extends keyof RouteParams> = NativeStackScreen
 declare global {
   // React Navigation types useNavigation() through this global interface.
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RouteParams {}
   }
 }

@@ -8,6 +8,7 @@ import type {
 } from '@/platform/services';
 
 import { createInMemoryStorage } from './createInMemoryStorage';
+import { formatSequentialId } from './formatSequentialId';
 import InMemoryDatePicker from './InMemoryDatePicker';
 
 const ONE_PIXEL_PNG_BASE64 =
@@ -35,7 +36,7 @@ let createdIdCount = 0;
 
 function createSequentialId(): string {
   createdIdCount += 1;
-  return `11111111-0000-4000-8000-${String(createdIdCount).padStart(12, '0')}`;
+  return formatSequentialId(1, createdIdCount);
 }
 
 export function createInMemoryServices(server: ConnectionFactory): InMemoryServices {

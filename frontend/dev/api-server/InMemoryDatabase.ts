@@ -1,6 +1,8 @@
 import type { Schemas, ServerCourse, User } from '@/api/types';
 import type { Course } from '@/domain/course/types';
 
+import { formatSequentialId } from '../formatSequentialId';
+
 export type StoredShareLink = Schemas['ShareLink'] & { courseId: string };
 
 export type StoredAccount = {
@@ -26,7 +28,7 @@ export class InMemoryDatabase {
 
   createId(): string {
     this.idCount += 1;
-    return `22222222-0000-4000-8000-${String(this.idCount).padStart(12, '0')}`;
+    return formatSequentialId(2, this.idCount);
   }
 
   createAccount({ email, password, units, language }: Schemas['RegisterRequest']): StoredAccount {

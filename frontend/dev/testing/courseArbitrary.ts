@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 
-import { COURSE_TYPES } from '@/domain/course/courseTypes';
+import {
+  COURSE_TYPES,
+  DOG_SIZES,
+  ENTRY_POSITIONS,
+  TURN_DIRECTIONS,
+  UNITS,
+} from '@/domain/course/enumValues';
+import { PATH_KINDS } from '@/domain/course/pathKinds';
 import type {
   Course,
   CoursePath,
@@ -10,6 +17,7 @@ import type {
   RingSize,
 } from '@/domain/course/types';
 import { isNumberable, OBSTACLE_KINDS } from '@/domain/obstacles/obstacleSpecs';
+import { RULE_SET_IDS } from '@/domain/rules/ruleSets';
 
 import { createCourseFixture } from './courseFixtures';
 
@@ -35,7 +43,7 @@ const timestampArbitrary = fc
 
 const pathArbitrary = fc.record<CoursePath>({
   setNo: fc.integer({ min: 1, max: 9 }),
-  kind: fc.constantFrom('dog', 'judge', 'handler'),
+  kind: fc.constantFrom(...PATH_KINDS),
   points: fc.array(
     fc.record({ x: createDecimalArbitrary(-5, 65), y: createDecimalArbitrary(-5, 45) }),
   ),
@@ -43,19 +51,12 @@ const pathArbitrary = fc.record<CoursePath>({
 });
 
 const rulesArbitrary = fc.record<CourseRules>({
-  ruleSet: fc.constantFrom(
-    'none',
-    'fciAgility',
-    'fciJumping',
-    'fciHoopersH1',
-    'fciHoopersH2',
-    'fciHoopersH3',
-  ),
+  ruleSet: fc.constantFrom(...RULE_SET_IDS),
   minGap: fc.option(createDecimalArbitrary(0, 100)),
   maxGap: fc.option(createDecimalArbitrary(0, 100)),
   minLength: fc.option(createDecimalArbitrary(0, 1000)),
   maxLength: fc.option(createDecimalArbitrary(0, 1000)),
-  dogSize: fc.constantFrom('small', 'large'),
+  dogSize: fc.constantFrom(...DOG_SIZES),
   speed: fc.option(createDecimalArbitrary(0.5, 10)),
 });
 
@@ -78,8 +79,8 @@ function createNumberSetsArbitrary(obstacles: Obstacle[]): fc.Arbitrary<NumberSe
 
   const entryArbitrary = fc.record({
     obstacleId: fc.constantFrom(...numberableIds),
-    position: fc.constantFrom('entry', 'exit', 'center'),
-    turnDirection: fc.constantFrom('auto', 'left', 'right'),
+    position: fc.constantFrom(...ENTRY_POSITIONS),
+    turnDirection: fc.constantFrom(...TURN_DIRECTIONS),
   });
   return fc.array(fc.array(entryArbitrary), { minLength: 1, maxLength: 9 }).map((entryLists) =>
     entryLists.map((entries, setIndex) => ({
@@ -105,7 +106,7 @@ const layoutArbitrary = fc
 const propertiesArbitrary = fc.record({
   id: fc.uuid(),
   title: createTextArbitrary(1, 80),
-  units: fc.constantFrom('m', 'ft'),
+  units: fc.constantFrom(...UNITS),
   type: fc.constantFrom(...COURSE_TYPES),
   grade: createTextArbitrary(0, 80),
   height: fc.option(createDecimalArbitrary(0, 200)),

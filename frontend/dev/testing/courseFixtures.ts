@@ -1,11 +1,13 @@
 import { createCourse } from '@/domain/course/createCourse';
 import type { Course, Obstacle, ObstacleKind } from '@/domain/course/types';
 
+import { formatSequentialId } from '../formatSequentialId';
+
 const KINDS_WITHOUT_ENDS: ObstacleKind[] = ['barrel', 'gate', 'table'];
 
 /** Returns a valid UUID that ends in `index`. */
 export function createFixtureId(index: number): string {
-  return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
+  return formatSequentialId(0, index);
 }
 
 /** An empty 40 × 24 m agility course titled "Spring Cup". */

@@ -1,6 +1,7 @@
 import { buildMapScene } from '@/components/course-map/scene/buildMapScene';
 import type { MapScene, SceneOptions } from '@/components/course-map/scene/types';
 import { projectPoint, type Projection } from '@/domain/camera/projection';
+import { ALL_PATHS_VISIBLE } from '@/domain/course/pathKinds';
 import type { Course, Point } from '@/domain/course/types';
 import {
   createCanvasController,
@@ -30,7 +31,7 @@ export function createSceneOptions(scale: number, overrides?: Partial<SceneOptio
   const projection: Projection = { scale, origin: { screenX: 0, screenY: 600 }, isRotated: false };
   return {
     setNo: 1,
-    visiblePaths: { dog: true, judge: true, handler: true },
+    visiblePaths: ALL_PATHS_VISIBLE,
     measuredLegs: [],
     showCoordinates: false,
     projection,

@@ -1,4 +1,4 @@
-import { getEntries } from '@/domain/course/getEntries';
+import { getObstacleNumbers } from '@/domain/course/getObstacleNumbers';
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course, Obstacle } from '@/domain/course/types';
 
@@ -11,12 +11,6 @@ type EquipmentCount = {
   obstacle: Obstacle;
   count: number;
 };
-
-export function getObstacleNumbers(course: Course, setNo: number, obstacleId: string): number[] {
-  return getEntries(course, setNo)
-    .filter((entry) => entry.obstacleId === obstacleId)
-    .map((entry) => entry.number);
-}
 
 function getSortNumber({ numbers }: ChecklistItem): number {
   return numbers[0] ?? COURSE_LIMITS.entriesPerSet + 1;

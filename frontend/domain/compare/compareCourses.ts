@@ -1,4 +1,4 @@
-import type { Course, Obstacle } from '@/domain/course/types';
+import type { Obstacle, RingLayout } from '@/domain/course/types';
 import { getAngleDifference } from '@/domain/geometry/angle';
 import { getDistance } from '@/domain/geometry/vector';
 import { getObstacleCurve, getObstacleLength } from '@/domain/obstacles/centerLine';
@@ -40,8 +40,6 @@ export type CourseComparison = {
   hasObstacleDifferences: boolean;
   isRingResized: boolean;
 };
-
-type Layout = Pick<Course, 'width' | 'length' | 'obstacles'>;
 
 /** An obstacle never changes kind, so an id shared by two kinds is a coincidence of two files. */
 function pairById(sources: Obstacle[], targets: Obstacle[]): ObstaclePair[] {
@@ -92,7 +90,10 @@ function comparePair({ source, target }: ObstaclePair): PairedChange {
  * Matches obstacles by id, then the rest by kind within 2 m. A pair is moved if it shifted by more
  * than 0.1 m or turned by more than 5°. Rings of different sizes share their bottom-left corner.
  */
-export function compareCourses(sourceCourse: Layout, targetCourse: Layout): CourseComparison {
+export function compareCourses(
+  sourceCourse: RingLayout,
+  targetCourse: RingLayout,
+): CourseComparison {
   const sources = sourceCourse.obstacles;
   const targets = targetCourse.obstacles;
   const idPairs = pairById(sources, targets);

@@ -9,3 +9,6 @@ export const COURSE_LIMITS = {
   labelLength: 30,
   heightCm: 200,
 } as const;
+
+/** The values that the server accepts for the x and y of a point, in metres. */
+export const COORDINATE_RANGE = { min: -100, max: 200 } as const;

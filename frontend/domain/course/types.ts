@@ -21,3 +21,5 @@ export type Units = Schemas['Units'];
 
 /** `width` is the longer side and runs along x. Both are in metres. */
 export type RingSize = Pick<Course, 'width' | 'length'>;
+
+export type RingLayout = Pick<Course, 'width' | 'length' | 'obstacles'>;

@@ -1,8 +1,8 @@
+import { findObstacles } from '@/domain/course/findObstacles';
 import type { Course, Obstacle, Point, RingSize } from '@/domain/course/types';
 
 import { clampTranslation, getGroupBounds, translateWithinRing } from './clampToRing';
 import { assertWithinLimit } from './EditRefusedError';
-import { findObstacles } from './findObstacles';
 
 const X_OFFSETS = [
   { x: 1, y: 0 },

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
 import { courseArbitrary } from '@/dev/testing/courseArbitrary';
+import { findObstacles } from '@/domain/course/findObstacles';
 import type { Course } from '@/domain/course/types';
 import { getAngleDifference } from '@/domain/geometry/angle';
 import { getDistance } from '@/domain/geometry/vector';
 
 import { getGroupBounds } from './clampToRing';
 import { EditRefusedError } from './EditRefusedError';
-import { findObstacles } from './findObstacles';
 import { flipObstacles } from './mirroring';
 import { getSelectionCentroid, moveObstacles, rotateObstacles } from './transformObstacles';
 

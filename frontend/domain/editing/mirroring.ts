@@ -1,23 +1,21 @@
+import { findObstacles } from '@/domain/course/findObstacles';
+import { COORDINATE_RANGE } from '@/domain/course/limits';
 import type { Course, Obstacle, Point } from '@/domain/course/types';
+import { roundRotation } from '@/domain/geometry/angle';
 import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
 import { getCentroid } from '@/domain/geometry/vector';
 import { mirrorTurnDirections } from '@/domain/numbering/passageOptions';
 import { roundToMillimetre } from '@/domain/units/conversion';
 
 import { clampToRing } from './clampToRing';
-import { findObstacles } from './findObstacles';
 import { replaceObstacles } from './replaceObstacles';
-import { roundRotation } from './rounding';
 
 /** The ring coordinate that a reflection reverses. */
 export type MirrorAxis = 'x' | 'y';
 
-/** The lowest coordinate that the server accepts for a path point. */
-const MIN_COORDINATE = -100;
-
 /** `coordinateSum` is the sum of a coordinate and its image: twice that of the mirror line. */
 function mirrorPoint(point: Point, axis: MirrorAxis, coordinateSum: number): Point {
-  const coordinate = Math.max(MIN_COORDINATE, roundToMillimetre(coordinateSum - point[axis]));
+  const coordinate = Math.max(COORDINATE_RANGE.min, roundToMillimetre(coordinateSum - point[axis]));
   return { ...point, [axis]: coordinate };
 }
 

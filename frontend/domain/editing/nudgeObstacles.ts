@@ -1,9 +1,9 @@
+import { findObstacles } from '@/domain/course/findObstacles';
 import type { Course, Point } from '@/domain/course/types';
 import { roundPoint } from '@/domain/geometry/roundPoint';
 import { convertFromMetres, convertToMetres } from '@/domain/units/conversion';
 
 import { clampTranslation, getGroupBounds, translateObstacles } from './clampToRing';
-import { findObstacles } from './findObstacles';
 import { replaceObstacles } from './replaceObstacles';
 
 /** Half a foot is not a whole number of millimetres, so repeated steps would drift without this. */

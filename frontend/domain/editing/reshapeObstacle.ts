@@ -1,4 +1,6 @@
+import { findObstacle } from '@/domain/course/findObstacles';
 import type { Course, Obstacle } from '@/domain/course/types';
+import { roundAngle, roundRotation } from '@/domain/geometry/angle';
 import { clamp } from '@/domain/geometry/clamp';
 import { roundPoint } from '@/domain/geometry/roundPoint';
 import { TUNNEL_CURVE_RANGE, TUNNEL_LENGTH_RANGE } from '@/domain/obstacles/tunnel';
@@ -10,9 +12,7 @@ import {
 import { roundToMillimetre } from '@/domain/units/conversion';
 
 import { clampToRing } from './clampToRing';
-import { findObstacle } from './findObstacles';
 import { replaceObstacles } from './replaceObstacles';
-import { roundAngle, roundRotation } from './rounding';
 
 type ShapeChanges = Partial<Record<'x' | 'y' | 'rotation' | 'length' | 'curve', number>>;
 

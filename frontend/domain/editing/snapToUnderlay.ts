@@ -1,8 +1,8 @@
+import { findObstacles } from '@/domain/course/findObstacles';
 import type { Course, Obstacle } from '@/domain/course/types';
 import { getAngleDifference } from '@/domain/geometry/angle';
 import { getDistance, subtractVectors } from '@/domain/geometry/vector';
 
-import { findObstacles } from './findObstacles';
 import { reshapeObstacle } from './reshapeObstacle';
 import { moveObstacles } from './transformObstacles';
 

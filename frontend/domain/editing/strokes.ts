@@ -1,4 +1,5 @@
-import type { Course, PathKind, Point } from '@/domain/course/types';
+import type { StrokeKind } from '@/domain/course/pathKinds';
+import type { Course, Point } from '@/domain/course/types';
 import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
 import { getDistanceToPolyline, getPolylineLength } from '@/domain/geometry/polyline';
 import { roundPoint } from '@/domain/geometry/roundPoint';
@@ -6,8 +7,6 @@ import { doSegmentsCross } from '@/domain/geometry/segment';
 
 import { assertWithinLimit } from './EditRefusedError';
 import { smoothStroke } from './smoothStroke';
-
-export type StrokeKind = Exclude<PathKind, 'dog'>;
 
 /** Metres. A shorter stroke is an accidental touch. */
 const MIN_STROKE_LENGTH = 0.3;

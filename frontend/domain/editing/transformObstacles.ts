@@ -1,12 +1,12 @@
+import { findObstacle, findObstacles } from '@/domain/course/findObstacles';
 import type { Course, Point } from '@/domain/course/types';
+import { roundRotation } from '@/domain/geometry/angle';
 import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
 import { roundPoint } from '@/domain/geometry/roundPoint';
 import { getCentroid, rotatePoint } from '@/domain/geometry/vector';
 
 import { clampToRing, translateWithinRing } from './clampToRing';
-import { findObstacle, findObstacles } from './findObstacles';
 import { replaceObstacles } from './replaceObstacles';
-import { roundRotation } from './rounding';
 
 /** Returns the mean of the obstacles' centres. `obstacleIds` must name at least one obstacle. */
 export function getSelectionCentroid(course: Course, obstacleIds: readonly string[]): Point {

@@ -23,3 +23,7 @@ export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
     second.minY <= first.maxY
   );
 }
+
+export function expandBounds({ minX, minY, maxX, maxY }: Bounds, margin: number): Bounds {
+  return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
+}

@@ -1,8 +1,8 @@
 import type { Point } from '@/domain/course/types';
-import { getAngleDifference } from '@/domain/geometry/angle';
 import { getPoseAtDistance } from '@/domain/geometry/polyline';
 import { createPose, movePoint, type Pose } from '@/domain/geometry/vector';
 import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
+import { getAxisHeading } from '@/domain/path/getAxisHeading';
 import type { Leg, Passage } from '@/domain/path/types';
 
 import type { LabelCandidate, LabelRequest, LabelShape } from './types';
@@ -16,13 +16,11 @@ const DISTANCE_STEPS = [0, 0.5, 1, 1.7, 2.6];
 const NOTE_ANGLES = [180, 0, 135, -135, 45, -45, 90, -90];
 const LEG_FRACTIONS = [0.5, 0.43, 0.57, 0.36, 0.64, 0.28, 0.72];
 
-function getApproachPose({ obstacle, entry, length }: Passage): Pose {
-  const { traversal } = OBSTACLE_SPECS[obstacle.kind];
-  if (traversal === 'around') return createPose(obstacle, entry.heading);
-  if (length > 0) return entry;
-  // A jump may be crossed at an angle, but its approach side is perpendicular to the bar.
-  const isReversed = Math.abs(getAngleDifference(obstacle.rotation, entry.heading)) > 90;
-  return createPose(entry, obstacle.rotation + (isReversed ? 180 : 0));
+function getApproachPose(passage: Passage): Pose {
+  const { obstacle, entry } = passage;
+  return OBSTACLE_SPECS[obstacle.kind].traversal === 'around'
+    ? createPose(obstacle, entry.heading)
+    : createPose(entry, getAxisHeading(passage, 'entry'));
 }
 
 /** Requests a position on the side from which the dog approaches. */

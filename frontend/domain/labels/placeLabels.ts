@@ -1,5 +1,6 @@
 import type { Obstacle, Point, RingSize } from '@/domain/course/types';
-import { doBoundsIntersect, getBounds, type Bounds } from '@/domain/geometry/bounds';
+import { type Bounds, doBoundsIntersect, expandBounds, getBounds } from '@/domain/geometry/bounds';
+import { getDistanceToRingEdge } from '@/domain/geometry/getDistanceToRingEdge';
 import { getDistanceToSegment } from '@/domain/geometry/segment';
 import { addVectors, interpolatePoints, subtractVectors } from '@/domain/geometry/vector';
 
@@ -34,7 +35,7 @@ function getOverlapCost(
   blockers: Blocker[],
   ring: RingSize,
 ): number {
-  const edgeDistance = Math.min(center.x, center.y, ring.width - center.x, ring.length - center.y);
+  const edgeDistance = getDistanceToRingEdge(center, ring);
   let cost = RING_EDGE_WEIGHT * Math.max(0, 1 - edgeDistance / radius) ** 2;
   for (const blocker of blockers) {
     const distance = getDistanceToSegment(center, blocker.start, blocker.end) - blocker.radius;
@@ -45,8 +46,7 @@ function getOverlapCost(
 
 function getSearchBounds(centers: Point[], { halfAxis, radius }: LabelShape): Bounds {
   const margin = Math.hypot(halfAxis.x, halfAxis.y) + radius * CLEARANCE_FACTOR;
-  const { minX, minY, maxX, maxY } = getBounds(centers);
-  return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
+  return expandBounds(getBounds(centers), margin);
 }
 
 function chooseCenter(request: LabelRequest, blockers: Blocker[], ring: RingSize): Point {

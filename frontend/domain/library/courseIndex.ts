@@ -1,3 +1,4 @@
+import { memoizeWeakly } from '@/domain/cache/memoizeWeakly';
 import type { Course } from '@/domain/course/types';
 import { foldText } from '@/domain/text/foldText';
 import { createSortKey } from '@/domain/text/sortKey';
@@ -11,8 +12,6 @@ type IndexEntry = {
   /** The course's values for each facet, in lower case. */
   facetKeys: Record<Facet, string[]>;
 };
-
-const indexEntries = new WeakMap<Course, IndexEntry>();
 
 /** Returns the values of `course` for `facet`, as typed. A height is in centimetres. */
 export function getFacetValues(course: Course, facet: Facet): string[] {
@@ -36,12 +35,4 @@ function createIndexEntry(course: Course): IndexEntry {
   };
 }
 
-/** Courses are immutable, so each one is indexed once. */
-export function getIndexEntry(course: Course): IndexEntry {
-  let entry = indexEntries.get(course);
-  if (!entry) {
-    entry = createIndexEntry(course);
-    indexEntries.set(course, entry);
-  }
-  return entry;
-}
+export const getIndexEntry = memoizeWeakly(createIndexEntry);

@@ -1,7 +1,7 @@
+import { findObstacle } from '@/domain/course/findObstacles';
 import { getEntries } from '@/domain/course/getEntries';
 import type { Course, NumberEntry } from '@/domain/course/types';
 import { assertWithinLimit, EditRefusedError } from '@/domain/editing/EditRefusedError';
-import { findObstacle } from '@/domain/editing/findObstacles';
 import { isNumberable } from '@/domain/obstacles/obstacleSpecs';
 import { chooseEntryPosition } from '@/domain/path/chooseEntryPosition';
 import { extendManualDogPath, resetDogPath } from '@/domain/path/manualDogPath';

@@ -13,6 +13,11 @@ export function listSetNumbers(course: Course): number[] {
   return [...setNumbers].sort((first, second) => first - second);
 }
 
+/** Returns `setNo`, or the active set if `course` has no such set, as after a sync deleted it. */
+export function resolveSetNo(course: Course, setNo: number): number {
+  return listSetNumbers(course).includes(setNo) ? setNo : course.activeSet;
+}
+
 export function canAddNumberSet(course: Course): boolean {
   return listSetNumbers(course).length < COURSE_LIMITS.numberSetCount;
 }

@@ -1,6 +1,6 @@
+import { findObstacle } from '@/domain/course/findObstacles';
 import { getEntries } from '@/domain/course/getEntries';
 import type { Course, NumberEntry, TurnDirection } from '@/domain/course/types';
-import { findObstacle } from '@/domain/editing/findObstacles';
 import { rotateObstacles } from '@/domain/editing/transformObstacles';
 import { OBSTACLE_SPECS, type Traversal } from '@/domain/obstacles/obstacleSpecs';
 import { chooseEntryPosition } from '@/domain/path/chooseEntryPosition';

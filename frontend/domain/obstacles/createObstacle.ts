@@ -1,5 +1,5 @@
 import type { Obstacle, ObstacleKind, Point } from '@/domain/course/types';
-import { roundToMillimetre } from '@/domain/units/conversion';
+import { roundPoint } from '@/domain/geometry/roundPoint';
 
 import { hasAdjustableLength, OBSTACLE_SPECS } from './obstacleSpecs';
 
@@ -8,8 +8,7 @@ export function createObstacle(id: string, kind: ObstacleKind, point: Point): Ob
   return {
     id,
     kind,
-    x: roundToMillimetre(point.x),
-    y: roundToMillimetre(point.y),
+    ...roundPoint(point),
     rotation: 0,
     length: hasAdjustableLength(kind) ? OBSTACLE_SPECS[kind].along : null,
     curve: kind === 'tunnel' ? 0 : null,

@@ -9,6 +9,10 @@ import { OBSTACLE_SPECS } from './obstacleSpecs';
 /** Metres from each end within which a ramp is too low for a tunnel to fit beneath it. */
 const LOW_RAMP_LENGTHS: Partial<Record<ObstacleKind, number>> = { aFrame: 0.8, dogWalk: 1.2 };
 
+export function canSpanTunnel(kind: ObstacleKind): boolean {
+  return kind in LOW_RAMP_LENGTHS;
+}
+
 const getConvexParts = memoizeWeakly((obstacle: Obstacle): Point[][] => {
   if (getObstacleCurve(obstacle) === 0) return [getFootprint(obstacle)];
   const centerLine = getCenterLine(obstacle);

@@ -1,5 +1,5 @@
 import type { Obstacle, ObstacleKind, Point } from '@/domain/course/types';
-import { doBoundsIntersect } from '@/domain/geometry/bounds';
+import { doBoundsIntersect, expandBounds, getBounds } from '@/domain/geometry/bounds';
 import { getDistanceToPolygon } from '@/domain/geometry/polygon';
 import { getDistance } from '@/domain/geometry/vector';
 
@@ -20,12 +20,7 @@ export function findObstaclesNearPoint(
   point: Point,
   radius: number,
 ): Obstacle[] {
-  const searchBounds = {
-    minX: point.x - radius,
-    minY: point.y - radius,
-    maxX: point.x + radius,
-    maxY: point.y + radius,
-  };
+  const searchBounds = expandBounds(getBounds([point]), radius);
   return obstacles
     .filter((obstacle) => doBoundsIntersect(getObstacleBounds(obstacle), searchBounds))
     .map((obstacle) => ({

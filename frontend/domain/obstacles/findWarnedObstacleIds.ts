@@ -1,15 +1,13 @@
-import type { Course, RingSize } from '@/domain/course/types';
+import type { RingLayout, RingSize } from '@/domain/course/types';
 import { doBoundsIntersect, type Bounds } from '@/domain/geometry/bounds';
 
 import { doObstaclesOverlap } from './doObstaclesOverlap';
 import { getObstacleBounds } from './footprint';
 
-type Layout = Pick<Course, 'width' | 'length' | 'obstacles'>;
-
 /** The indexes of two overlapping obstacles, or the same index twice for an overhang. */
 type Warning = { firstIndex: number; secondIndex: number };
 
-type Analysis = { layout: Layout; bounds: Bounds[]; warnings: Warning[] };
+type Analysis = { layout: RingLayout; bounds: Bounds[]; warnings: Warning[] };
 
 /** A clamped position is rounded to the millimetre, which can leave it just past the edge. */
 const OVERHANG_TOLERANCE = 0.002;
@@ -33,7 +31,7 @@ function isOverhanging(bounds: Bounds, ring: RingSize): boolean {
   return overhang > OVERHANG_TOLERANCE;
 }
 
-function updateAnalysis(previous: Analysis, layout: Layout): Analysis {
+function updateAnalysis(previous: Analysis, layout: RingLayout): Analysis {
   const { obstacles } = layout;
   const previousObstacles = previous.layout.obstacles;
   const isUnchanged = (index: number): boolean => obstacles[index] === previousObstacles[index];
@@ -64,7 +62,7 @@ function updateAnalysis(previous: Analysis, layout: Layout): Analysis {
 }
 
 /** Returns the ids of the obstacles that overlap another one or overhang the ring's edge. */
-export function findWarnedObstacleIds(layout: Layout): Set<string> {
+export function findWarnedObstacleIds(layout: RingLayout): Set<string> {
   const { width, length } = latestAnalysis.layout;
   const isSameRing = layout.width === width && layout.length === length;
   latestAnalysis = updateAnalysis(isSameRing ? latestAnalysis : EMPTY_ANALYSIS, layout);

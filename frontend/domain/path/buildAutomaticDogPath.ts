@@ -4,7 +4,7 @@ import { joinPolylines } from '@/domain/geometry/polyline';
 
 import { buildLeg } from './buildLeg';
 import { COURSE_CACHE_CAPACITY } from './cacheCapacities';
-import type { CourseLayout, DogPath, Leg, Passage } from './types';
+import type { DogPathInput, DogPath, Leg, Passage } from './types';
 
 /** Returns passage, leg, passage and so on, in running order. */
 export function interleaveSections(passages: Passage[], legs: Leg[]): (Passage | Leg)[] {
@@ -28,6 +28,6 @@ const getDogPath = memoizeByFirstArgument(
   },
 );
 
-export function buildAutomaticDogPath(passages: Passage[], course: CourseLayout): DogPath {
+export function buildAutomaticDogPath(passages: Passage[], course: DogPathInput): DogPath {
   return getDogPath(passages, course.width, course.length, course.obstacles);
 }

@@ -1,5 +1,5 @@
 import { memoizeByFirstArgument } from '@/domain/cache/memoizeByFirstArgument';
-import type { Course } from '@/domain/course/types';
+import type { RingLayout } from '@/domain/course/types';
 import { getPolylineLength } from '@/domain/geometry/polyline';
 
 import { ENTRY_CACHE_CAPACITY } from './cacheCapacities';
@@ -41,7 +41,7 @@ const getAlternativeLegs = memoizeByFirstArgument(
 export function buildLeg(
   from: Passage,
   to: Passage,
-  { width, length, obstacles }: Pick<Course, 'width' | 'length' | 'obstacles'>,
+  { width, length, obstacles }: RingLayout,
 ): Leg {
   const { route, leg } = getBestLeg(from, to, width, length);
   const isClear = (candidate: Leg): boolean =>

@@ -1,10 +1,11 @@
+import { findObstacle } from '@/domain/course/findObstacles';
 import { getEntries } from '@/domain/course/getEntries';
 import type { EntryPosition } from '@/domain/course/types';
 import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 
 import { buildAutomaticDogPath } from './buildAutomaticDogPath';
 import { getPassages } from './getPassages';
-import type { CourseLayout } from './types';
+import type { DogPathInput } from './types';
 
 /** Metres. Within this difference the two directions tie, and forward wins. */
 const TIE_TOLERANCE = 0.001;
@@ -14,7 +15,7 @@ const AFFECTED_NEIGHBOR_COUNT = 2;
 
 /** Measures the line through the numbers around `entryIndex`, with `position` at that entry. */
 function measureLine(
-  course: CourseLayout,
+  course: DogPathInput,
   setNo: number,
   entryIndex: number,
   position: EntryPosition,
@@ -31,12 +32,12 @@ function measureLine(
  * shorter line, or `center` where the obstacle has no ends or the entry has no neighbour.
  */
 export function chooseEntryPosition(
-  course: CourseLayout,
+  course: DogPathInput,
   setNo: number,
   entryIndex: number,
 ): EntryPosition {
   const entries = getEntries(course, setNo);
-  const obstacle = course.obstacles.find(({ id }) => id === entries[entryIndex].obstacleId);
+  const obstacle = findObstacle(course, entries[entryIndex].obstacleId);
   const traversal = obstacle && OBSTACLE_SPECS[obstacle.kind].traversal;
   if (traversal === 'oneWay') return 'entry';
   if (traversal !== 'eitherWay' || entries.length < 2) return 'center';

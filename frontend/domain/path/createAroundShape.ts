@@ -1,11 +1,11 @@
 import { convertToDegrees, convertToRadians } from '@/domain/geometry/angle';
 import { advancePose, sampleArc } from '@/domain/geometry/arc';
 import { clamp } from '@/domain/geometry/clamp';
+import { getDistanceToRingEdge } from '@/domain/geometry/getDistanceToRingEdge';
 import { createPose, getDistance, movePoint } from '@/domain/geometry/vector';
 import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 
 import { getCenterTurn } from './getCenterTurn';
-import { getDistanceToRingEdge } from './getDistanceToRingEdge';
 import type { PassageContext } from './passageContext';
 import { applyTurnSign, STRAIGHT_AHEAD_TOLERANCE, TURN_SIGNS, type TurnSign } from './turnSigns';
 import type { PassageShape } from './types';

@@ -4,12 +4,12 @@ import { createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { replaceSequence } from '@/dev/testing/courseOverrides';
 import { crossesJump, listTurns } from '@/dev/testing/pathGeometry';
 import type { Course, ObstacleKind } from '@/domain/course/types';
+import { getDistanceToRingEdge } from '@/domain/geometry/getDistanceToRingEdge';
 import { getPolylineLength } from '@/domain/geometry/polyline';
 import { getDistance } from '@/domain/geometry/vector';
 import { isNumberable, OBSTACLE_KINDS } from '@/domain/obstacles/obstacleSpecs';
 
 import { buildDogPath } from './buildDogPath';
-import { getDistanceToRingEdge } from './getDistanceToRingEdge';
 import { moveControlPoint } from './manualDogPath';
 
 const RING_SIDE = 20;

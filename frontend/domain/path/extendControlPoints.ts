@@ -9,7 +9,7 @@ import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 import { buildLeg } from './buildLeg';
 import { fitControlPoints } from './fitControlPoints';
 import { matchPosesToSpans } from './matchPosesToSpans';
-import type { CourseLayout, Passage } from './types';
+import type { DogPathInput, Passage } from './types';
 
 /** Metres. A path that ends this near an obstacle's exit ends on that obstacle. */
 const EXIT_TOLERANCE = 0.3;
@@ -50,14 +50,14 @@ function moveExitToPathEnd(passage: Passage, points: Point[]): Passage {
 }
 
 /** Adds the leg from the end of `points`, which follows `from`, and the travel on `to`. */
-function appendPassage(points: Point[], from: Passage, to: Passage, course: CourseLayout): Point[] {
+function appendPassage(points: Point[], from: Passage, to: Passage, course: DogPathInput): Point[] {
   const leg = buildLeg(moveExitToPathEnd(from, points), to, course);
   const addedPoints = fitControlPoints([leg.points, to.points], COURSE_LIMITS.pointsPerPathKind);
   return points.concat(addedPoints.slice(1).map(roundPoint));
 }
 
 /** If the last of `passages` is a barrel or gate, its side and sweep have only now become known. */
-function rebuildLastTurn(points: Point[], passages: Passage[], course: CourseLayout): Point[] {
+function rebuildLastTurn(points: Point[], passages: Passage[], course: DogPathInput): Point[] {
   if (passages.length < 2) return points;
   const [previous, last] = passages.slice(-2);
   if (OBSTACLE_SPECS[last.obstacle.kind].traversal !== 'around') return points;
@@ -82,7 +82,7 @@ function simplifyToPointLimit(points: Point[], tolerance: number): Point[] {
 export function extendControlPoints(
   points: Point[],
   passages: Passage[],
-  course: CourseLayout,
+  course: DogPathInput,
 ): Point[] {
   const [from, to] = passages.slice(-2);
   const earlierPassages = passages.slice(0, -1);

@@ -54,7 +54,7 @@ function listCandidates(
 }
 
 /** Violations are slow to measure, so the sorted `candidates` are tried only until none can win. */
-function findCheapest(
+function findCheapestCandidate(
   candidates: Candidate[],
   constraints: RouteConstraints,
   maxCost: number,
@@ -108,11 +108,11 @@ export function findBestRoute(from: Passage, to: Passage, ring: RingSize): Route
 
   const directCandidates = listCandidates(from, to, leadLength, listDirectRoutes);
   let best = { ...directCandidates[0], cost: Infinity };
-  best = findCheapest(directCandidates, constraints, best.cost) ?? best;
+  best = findCheapestCandidate(directCandidates, constraints, best.cost) ?? best;
   for (const [maxLeadLength, listRoutes] of fallbacks) {
     if (isAcceptable(best)) break;
     const candidates = listCandidates(from, to, maxLeadLength, listRoutes);
-    best = findCheapest(candidates, constraints, best.cost) ?? best;
+    best = findCheapestCandidate(candidates, constraints, best.cost) ?? best;
   }
   return best.route;
 }

@@ -4,15 +4,15 @@ import type { NumberEntry, Obstacle } from '@/domain/course/types';
 
 import { COURSE_CACHE_CAPACITY, ENTRY_CACHE_CAPACITY } from './cacheCapacities';
 import { createPassage } from './createPassage';
-import { createPassageContext, type NumberedObstacle, type Repetition } from './passageContext';
-import type { CourseLayout, Passage } from './types';
+import { createPassageContext, type ResolvedEntry, type Repetition } from './passageContext';
+import type { DogPathInput, Passage } from './types';
 
-const getNumberedObstacle = memoizeByFirstArgument(
+const resolveEntry = memoizeByFirstArgument(
   ENTRY_CACHE_CAPACITY,
-  (entry: NumberEntry, obstacle: Obstacle): NumberedObstacle => ({ entry, obstacle }),
+  (entry: NumberEntry, obstacle: Obstacle): ResolvedEntry => ({ entry, obstacle }),
 );
 
-const latestPassages = new WeakMap<NumberedObstacle, Passage>();
+const latestPassages = new WeakMap<ResolvedEntry, Passage>();
 
 function haveSameShape(first: Passage, second: Passage): boolean {
   return (
@@ -25,10 +25,10 @@ function haveSameShape(first: Passage, second: Passage): boolean {
 }
 
 /** A moved neighbour often leaves a passage as it was. Reusing the object spares its other leg. */
-function internPassage(numberedObstacle: NumberedObstacle, passage: Passage): Passage {
-  const latestPassage = latestPassages.get(numberedObstacle);
+function internPassage(resolvedEntry: ResolvedEntry, passage: Passage): Passage {
+  const latestPassage = latestPassages.get(resolvedEntry);
   if (latestPassage && haveSameShape(latestPassage, passage)) return latestPassage;
-  latestPassages.set(numberedObstacle, passage);
+  latestPassages.set(resolvedEntry, passage);
   return passage;
 }
 
@@ -36,9 +36,9 @@ const getPassage = memoizeByFirstArgument(
   ENTRY_CACHE_CAPACITY,
   (
     _entry: NumberEntry,
-    current: NumberedObstacle,
-    previous: NumberedObstacle | undefined,
-    next: NumberedObstacle | undefined,
+    current: ResolvedEntry,
+    previous: ResolvedEntry | undefined,
+    next: ResolvedEntry | undefined,
     repetition: Repetition | null,
     width: number,
     length: number,
@@ -51,16 +51,16 @@ const getPassage = memoizeByFirstArgument(
 
 /** Skips repeats of the same obstacle, which say nothing about the direction of travel. */
 function findNeighbor(
-  sequence: NumberedObstacle[],
+  sequence: ResolvedEntry[],
   index: number,
   step: 1 | -1,
-): NumberedObstacle | undefined {
+): ResolvedEntry | undefined {
   let neighborIndex = index + step;
   while (sequence[neighborIndex]?.obstacle === sequence[index].obstacle) neighborIndex += step;
   return sequence[neighborIndex];
 }
 
-function findRepetition(sequence: NumberedObstacle[], index: number): Repetition | null {
+function findRepetition(sequence: ResolvedEntry[], index: number): Repetition | null {
   const { entry, obstacle } = sequence[index];
   const next = sequence[index + 1];
   if (next?.obstacle !== obstacle)
@@ -75,7 +75,7 @@ const getPassagesOfEntries = memoizeByFirstArgument(
     for (const obstacle of obstacles) obstaclesById.set(obstacle.id, obstacle);
     const sequence = entries.flatMap((entry) => {
       const obstacle = obstaclesById.get(entry.obstacleId);
-      return obstacle ? [getNumberedObstacle(entry, obstacle)] : [];
+      return obstacle ? [resolveEntry(entry, obstacle)] : [];
     });
     return sequence.map((current, index) =>
       getPassage(
@@ -92,7 +92,7 @@ const getPassagesOfEntries = memoizeByFirstArgument(
 );
 
 /** Returns one passage per number of set `setNo`. Unchanged passages keep their object identity. */
-export function getPassages(course: Omit<CourseLayout, 'paths'>, setNo: number): Passage[] {
+export function getPassages(course: Omit<DogPathInput, 'paths'>, setNo: number): Passage[] {
   return getPassagesOfEntries(
     course.obstacles,
     getEntries(course, setNo),

@@ -13,7 +13,7 @@ import { extendControlPoints } from './extendControlPoints';
 import { fitControlPoints } from './fitControlPoints';
 import { getPassages } from './getPassages';
 import { getSplineSpans } from './splineSpans';
-import type { CourseLayout, Leg, Passage } from './types';
+import type { DogPathInput, Leg, Passage } from './types';
 
 const MIN_CONTROL_POINT_COUNT = 2;
 
@@ -45,7 +45,7 @@ const fitAutomaticPath = memoizeByFirstArgument(
 );
 
 /** Returns the stored control points or, for an automatic path, points that reproduce it. */
-export function getDogPathControlPoints(course: CourseLayout, setNo: number): Point[] {
+export function getDogPathControlPoints(course: DogPathInput, setNo: number): Point[] {
   const storedPoints = findStoredControlPoints(course, setNo);
   if (storedPoints) return storedPoints;
   const passages = getPassages(course, setNo);
@@ -81,7 +81,7 @@ export function moveControlPoint(
 
 /** Returns the index that `insertControlPoint` gives a control point at `point`. */
 export function findControlPointInsertionIndex(
-  course: CourseLayout,
+  course: DogPathInput,
   setNo: number,
   point: Point,
 ): number {

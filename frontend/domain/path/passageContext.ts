@@ -5,7 +5,7 @@ import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 
 import { getPassageSpec } from './passageSpecs';
 
-export type NumberedObstacle = { entry: NumberEntry; obstacle: Obstacle };
+export type ResolvedEntry = { entry: NumberEntry; obstacle: Obstacle };
 
 /**
  * For an obstacle that is taken several times in a row: how the next number takes it again, or
@@ -17,7 +17,7 @@ export type Repetition = 'sameDirection' | 'oppositeDirection' | 'last';
 type AimPoint = Point & { heading?: number };
 
 /** A numbered obstacle with the points from which the dog comes and to which it goes. */
-export type PassageContext = NumberedObstacle & {
+export type PassageContext = ResolvedEntry & {
   origin: AimPoint | null;
   target: AimPoint | null;
   ring: RingSize;
@@ -36,7 +36,7 @@ function getEndPose(obstacle: Obstacle, position: 'entry' | 'exit'): Pose {
 
 /** Returns the point of `neighbor` that the leg between it and `obstacle` aims at. */
 function getAimPoint(
-  neighbor: NumberedObstacle,
+  neighbor: ResolvedEntry,
   role: 'previous' | 'next',
   obstacle: Obstacle,
 ): AimPoint {
@@ -55,9 +55,9 @@ function getAimPoint(
 }
 
 export function createPassageContext(
-  current: NumberedObstacle,
-  previous: NumberedObstacle | undefined,
-  next: NumberedObstacle | undefined,
+  current: ResolvedEntry,
+  previous: ResolvedEntry | undefined,
+  next: ResolvedEntry | undefined,
   repetition: Repetition | null,
   ring: RingSize,
 ): PassageContext {

@@ -1,10 +1,10 @@
 import type { RingSize } from '@/domain/course/types';
 import { convertToRadians } from '@/domain/geometry/angle';
 import { advancePose, getArcEnd } from '@/domain/geometry/arc';
+import { getDistanceToRingEdge } from '@/domain/geometry/getDistanceToRingEdge';
 import { getDistanceToPolyline } from '@/domain/geometry/polyline';
 import type { Pose } from '@/domain/geometry/vector';
 
-import { getDistanceToRingEdge } from './getDistanceToRingEdge';
 import type { KeepOut } from './keepOut';
 import type { Route } from './route';
 

@@ -2,7 +2,7 @@ import type { Course, Obstacle, Point } from '@/domain/course/types';
 import type { Pose } from '@/domain/geometry/vector';
 
 /** The fields of a course on which its dog path depends. */
-export type CourseLayout = Pick<Course, 'width' | 'length' | 'obstacles' | 'numberSets' | 'paths'>;
+export type DogPathInput = Pick<Course, 'width' | 'length' | 'obstacles' | 'numberSets' | 'paths'>;
 
 /** The dog's travel over, through or around the obstacle of one number. */
 export type Passage = {

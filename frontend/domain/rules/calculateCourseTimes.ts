@@ -1,8 +1,7 @@
 import type { Course } from '@/domain/course/types';
 import { buildDogPath } from '@/domain/path/buildDogPath';
-import { roundDistance } from '@/domain/units/conversion';
+import { roundDistance, convertToFieldValue } from '@/domain/units/conversion';
 
-import { roundRuleValue } from './roundRuleValue';
 import { RULE_SETS } from './ruleSets';
 
 /** Whole seconds. Null if the set has no path or, for the standard time, the course has no speed. */
@@ -31,7 +30,7 @@ export function calculateCourseTimes(course: Course, setNo: number): CourseTimes
   if (length === 0) return { standardSeconds: null, maximumSeconds: null };
 
   const calculateSeconds = (speed: number): number =>
-    Math.ceil(length / roundRuleValue(speed, units) - ROUNDING_EPSILON);
+    Math.ceil(length / convertToFieldValue(speed, units) - ROUNDING_EPSILON);
   const maximumTimeSpeed = getMaximumTimeSpeed(course);
   return {
     standardSeconds: rules.speed === null ? null : calculateSeconds(rules.speed),

@@ -46,3 +46,8 @@ export type Finding = {
   /** In the unit of the measured value. */
   limit?: number;
 };
+
+/** A finding that the map marks, with its translated message. */
+export type HighlightedFinding = Pick<Finding, 'obstacleIds' | 'legFromNumbers'> & {
+  message: string;
+};

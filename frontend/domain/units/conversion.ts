@@ -25,3 +25,8 @@ export function roundDistance(metres: number, units: Units): number {
   const stepCount = convertFromMetres(Math.abs(metres), units) * stepsPerUnit;
   return (Math.sign(metres) * Math.round(stepCount + ROUNDING_EPSILON)) / stepsPerUnit + 0;
 }
+
+/** Converts metres, or metres per second, to `units` with the two decimals that a field shows. */
+export function convertToFieldValue(metres: number, units: Units): number {
+  return Number(convertFromMetres(metres, units).toFixed(2));
+}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import PathLayer from '@/components/course-map/layers/PathLayer';
-import { getObstacleNumbers } from '@/domain/build/checklist';
+import { getObstacleNumbers } from '@/domain/course/getObstacleNumbers';
 import type { Course } from '@/domain/course/types';
 import { getPoseAtDistance } from '@/domain/geometry/polyline';
 import { buildDogPath } from '@/domain/path/buildDogPath';

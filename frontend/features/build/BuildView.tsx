@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import SegmentedControl from '@/components/SegmentedControl';
 import { getPlacementKey } from '@/domain/build/getPlacementKey';
 import type { Course } from '@/domain/course/types';
-import { listSetNumbers } from '@/domain/numbering/numberSets';
+import { resolveSetNo } from '@/domain/numbering/numberSets';
 
 import BuildHeader from './BuildHeader';
 import BuildMap from './BuildMap';
@@ -47,8 +47,7 @@ export default function BuildView({
 
   const hasNumbers = course.numberSets.some(({ entries }) => entries.length > 0);
   const tab = hasNumbers ? chosenTab : 'checklist';
-  // A sync can delete the chosen set while the screen is open.
-  const setNo = listSetNumbers(course).includes(chosenSetNo) ? chosenSetNo : course.activeSet;
+  const setNo = resolveSetNo(course, chosenSetNo);
   const selection = chosenSelection && resolveSelection(chosenSelection, course, setNo);
   const placedObstacleIds = course.obstacles
     .filter((obstacle) => ticks.tickedKeys.has(getPlacementKey(obstacle)))

@@ -1,4 +1,4 @@
-import { getObstacleNumbers } from '@/domain/build/checklist';
+import { getObstacleNumbers } from '@/domain/course/getObstacleNumbers';
 import type { Course } from '@/domain/course/types';
 
 /** `number` tells the passages of a repeated obstacle apart. It is null for an unnumbered one. */

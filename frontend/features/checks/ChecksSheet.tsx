@@ -6,17 +6,18 @@ import SegmentedControl from '@/components/SegmentedControl';
 import Sheet from '@/components/Sheet';
 import { SPACING } from '@/constants/theme';
 import type { Course, CourseRules } from '@/domain/course/types';
+import type { HighlightedFinding } from '@/domain/rules/types';
 
 import CourseTimePanel from './CourseTimePanel';
-import FindingsPanel, { type ShownFinding } from './FindingsPanel';
+import FindingsPanel from './FindingsPanel';
 import RulesPanel from './RulesPanel';
 
 const TABS = ['findings', 'rules', 'time'] as const;
 
 type Props = {
   course: Course;
-  onChangeRules: (rules: CourseRules) => void;
-  onShowFinding: (finding: ShownFinding) => void;
+  onChangeRules: (changes: Partial<CourseRules>) => void;
+  onShowFinding: (finding: HighlightedFinding) => void;
   onClose: () => void;
 };
 
@@ -32,10 +33,6 @@ export default function ChecksSheet({
     course.numberSets.length > 1
       ? t('checks.titleWithSet', { setNo: course.activeSet })
       : t('checks.title');
-
-  function updateRules(changes: Partial<CourseRules>): void {
-    onChangeRules({ ...course.rules, ...changes });
-  }
 
   return (
     <Sheet title={title} onClose={onClose}>
@@ -54,8 +51,8 @@ export default function ChecksSheet({
             onOpenRules={() => setTab('rules')}
           />
         )}
-        {tab === 'rules' && <RulesPanel course={course} onChange={updateRules} />}
-        {tab === 'time' && <CourseTimePanel course={course} onChange={updateRules} />}
+        {tab === 'rules' && <RulesPanel course={course} onChange={onChangeRules} />}
+        {tab === 'time' && <CourseTimePanel course={course} onChange={onChangeRules} />}
       </View>
     </Sheet>
   );

@@ -10,16 +10,14 @@ import { getEntries } from '@/domain/course/getEntries';
 import type { Course } from '@/domain/course/types';
 import { checkCourse } from '@/domain/rules/checkCourse';
 import { RULE_SETS } from '@/domain/rules/ruleSets';
-import type { Finding } from '@/domain/rules/types';
+import type { Finding, HighlightedFinding } from '@/domain/rules/types';
 
 import FindingCard from './FindingCard';
 import { useFindingMessage } from './useFindingMessage';
 
-export type ShownFinding = Pick<Finding, 'obstacleIds' | 'legFromNumbers'> & { message: string };
-
 type Props = {
   course: Course;
-  onShowFinding: (finding: ShownFinding) => void;
+  onShowFinding: (finding: HighlightedFinding) => void;
   onOpenRules: () => void;
 };
 

@@ -4,8 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import NumberField from '@/components/NumberField';
 import type { Units } from '@/domain/course/types';
 import { clamp } from '@/domain/geometry/clamp';
-import { roundRuleValue } from '@/domain/rules/roundRuleValue';
-import { convertToMetres, roundToMillimetre } from '@/domain/units/conversion';
+import { convertToMetres, convertToFieldValue, roundToMillimetre } from '@/domain/units/conversion';
 
 type Props = {
   label: string;
@@ -37,8 +36,11 @@ export default function RuleValueField({
     <NumberField
       {...fieldProps}
       unit={unitSymbol}
-      value={value === null ? null : roundRuleValue(value, units)}
-      range={{ min: roundRuleValue(range.min, units), max: roundRuleValue(range.max, units) }}
+      value={value === null ? null : convertToFieldValue(value, units)}
+      range={{
+        min: convertToFieldValue(range.min, units),
+        max: convertToFieldValue(range.max, units),
+      }}
       onCommit={commitValue}
       onClear={() => onChange(null)}
     />

@@ -7,13 +7,12 @@ import Chip from '@/components/Chip';
 import ChipGroup from '@/components/ChipGroup';
 import Section from '@/components/Section';
 import SegmentedControl from '@/components/SegmentedControl';
-import type { Course, CourseRules, DogSize } from '@/domain/course/types';
-import { RULE_VALUE_RANGES } from '@/domain/rules/ruleValueRanges';
+import { DOG_SIZES } from '@/domain/course/enumValues';
+import type { Course, CourseRules } from '@/domain/course/types';
 import { RULE_SET_IDS, RULE_SETS } from '@/domain/rules/ruleSets';
+import { RULE_VALUE_RANGES } from '@/domain/rules/ruleValueRanges';
 
 import LimitFields from './LimitFields';
-
-const DOG_SIZES: DogSize[] = ['small', 'large'];
 
 type Props = { course: Course; onChange: (changes: Partial<CourseRules>) => void };
 

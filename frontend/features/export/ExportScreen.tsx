@@ -7,7 +7,7 @@ import ScreenHeader from '@/components/ScreenHeader';
 import { useLayout } from '@/components/useLayout';
 import type { ScreenProps } from '@/config/routes';
 import { SIZES, SPACING } from '@/constants/theme';
-import { listSetNumbers } from '@/domain/numbering/numberSets';
+import { resolveSetNo } from '@/domain/numbering/numberSets';
 import MeasuringProvider from '@/features/build/measuring/MeasuringProvider';
 import CourseNotFound from '@/features/courses/CourseNotFound';
 import { useCourse } from '@/features/courses/store/hooks';
@@ -32,8 +32,7 @@ export default function ExportScreen({ route }: ScreenProps<'Export'>): ReactEle
   if (!course) return <CourseNotFound />;
 
   const options = { ...createExportOptions(course, route.params.hiddenPaths), ...changedOptions };
-  // A sync may have removed the chosen set.
-  if (!listSetNumbers(course).includes(options.setNo)) options.setNo = course.activeSet;
+  options.setNo = resolveSetNo(course, options.setNo);
   const previewHeight = Math.min(
     (width - 2 * SPACING.md) / estimateSheetAspectRatio(course, 'course'),
     Math.max(height * PREVIEW_HEIGHT_RATIO, height - CONTROLS_HEIGHT),

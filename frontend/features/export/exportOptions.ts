@@ -1,10 +1,11 @@
-import type { Course, PathKind } from '@/domain/course/types';
+import type { PathVisibility } from '@/domain/course/pathKinds';
+import type { Course } from '@/domain/course/types';
 
 export type ExportOptions = {
   /** A crew copy shows coordinates and equipment, and nothing that reveals the sequence. */
   sheetType: 'course' | 'crew';
   setNo: number;
-  visiblePaths: Record<PathKind, boolean>;
+  visiblePaths: PathVisibility;
   showLegLengths: boolean;
   showCourseTimes: boolean;
   showLabels: boolean;

@@ -5,6 +5,7 @@ import LoadingState from '@/components/LoadingState';
 import MessageScreen from '@/components/MessageScreen';
 import Screen from '@/components/Screen';
 import type { ScreenProps } from '@/config/routes';
+import { resolveSetNo } from '@/domain/numbering/numberSets';
 import BuildView from '@/features/build/BuildView';
 import { useErrorMessage } from '@/features/sync/useErrorMessage';
 
@@ -62,10 +63,9 @@ export default function SharedCourseScreen({
 
   if (buildSetNo) {
     const { course } = share;
-    const numberSet = course.numberSets.find(({ setNo }) => setNo === Number(buildSetNo));
     return (
       <BuildView
-        course={{ ...course, activeSet: numberSet?.setNo ?? course.activeSet }}
+        course={{ ...course, activeSet: resolveSetNo(course, Number(buildSetNo)) }}
         storageKey={`device/sharedBuildTicks/${token}`}
         onBack={closeBuildView}
       />

@@ -21,7 +21,7 @@ export function claimStorage(): ClaimedStorage {
   const runningWrites = new Set<Promise<void>>();
   let isOwnerIdStored = false;
 
-  function write(applyChanges: (store: IDBObjectStore) => void): Promise<void> {
+  function runWrite(applyChanges: (store: IDBObjectStore) => void): Promise<void> {
     const runningWrite = runTransaction('readwrite', async (store) => {
       if (!isOwnerIdStored) {
         store.put(ownerId, OWNER_ID_KEY);
@@ -37,7 +37,7 @@ export function claimStorage(): ClaimedStorage {
   }
 
   // If storage is full, the owner id is stored by the first write that succeeds.
-  write(() => undefined).catch(() => undefined);
+  runWrite(() => undefined).catch(() => undefined);
 
   return {
     getItem: async (key) => (await get<string>(key, runTransaction)) ?? null,
@@ -45,10 +45,10 @@ export function claimStorage(): ClaimedStorage {
       const values = await getMany<string | undefined>(keys, runTransaction);
       return values.map((value) => value ?? null);
     },
-    setItem: (key, value) => write((store) => store.put(value, key)),
+    setItem: (key, value) => runWrite((store) => store.put(value, key)),
     setItems: (entries) =>
-      write((store) => entries.forEach(([key, value]) => store.put(value, key))),
-    removeItems: (keys) => write((store) => keys.forEach((key) => store.delete(key))),
+      runWrite((store) => entries.forEach(([key, value]) => store.put(value, key))),
+    removeItems: (keys) => runWrite((store) => keys.forEach((key) => store.delete(key))),
     async listKeys(prefix) {
       const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
       const keys = await runTransaction('readonly', (store) =>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { projectPoint } from '@/domain/camera/projection';
+import { STROKE_KINDS } from '@/domain/course/pathKinds';
 import { getPoseAtDistance } from '@/domain/geometry/polyline';
 import type { Pose } from '@/domain/geometry/vector';
 
@@ -8,8 +9,6 @@ import type { MapLabel, MapScene } from '../scene/types';
 import LabelBadge from './LabelBadge';
 import ObstacleLayer from './ObstacleLayer';
 import PathLayer from './PathLayer';
-
-const STROKE_KINDS = ['judge', 'handler'] as const;
 
 type Props = {
   scene: MapScene;

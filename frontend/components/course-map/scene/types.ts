@@ -1,5 +1,6 @@
 import type { Projection } from '@/domain/camera/projection';
-import type { CoursePath, Obstacle, PathKind, Point } from '@/domain/course/types';
+import type { PathVisibility } from '@/domain/course/pathKinds';
+import type { CoursePath, Obstacle, Point } from '@/domain/course/types';
 import type { Pose } from '@/domain/geometry/vector';
 import type { Circle } from '@/domain/labels/types';
 import type { Leg, Passage } from '@/domain/path/types';
@@ -13,7 +14,7 @@ export type MapTexts = {
 export type SceneOptions = {
   /** Null shows no numbers and no paths. */
   setNo: number | null;
-  visiblePaths: Record<PathKind, boolean>;
+  visiblePaths: PathVisibility;
   /** The legs that show their length: all, or those from the listed numbers. */
   measuredLegs: 'all' | number[];
   /** Areas under the editor's handles. Leg lengths avoid them, and numbers stay in position. */

@@ -1,19 +1,19 @@
 import { DEFAULT_MEASURING_ORIGIN, type MeasuringOrigin } from '@/domain/build/measuringOrigin';
 import type { Projection } from '@/domain/camera/projection';
-import type { Course, PathKind } from '@/domain/course/types';
+import { ALL_PATHS_VISIBLE, type PathVisibility } from '@/domain/course/pathKinds';
+import type { Course } from '@/domain/course/types';
 
 import { buildMapScene } from './buildMapScene';
 import type { MapScene, SceneOptions } from './types';
 import { useMapTexts } from './useMapTexts';
 
-const ALL_PATHS = { dog: true, handler: true, judge: true };
 const NO_LEGS: number[] = [];
 
 export type MapSceneProps = {
   course: Course;
   /** The number set shown: by default the active one, and none if null. */
   setNo?: number | null;
-  visiblePaths?: Record<PathKind, boolean>;
+  visiblePaths?: PathVisibility;
   showLegLengths?: boolean;
   /** The legs from these numbers show their length even without `showLegLengths`. */
   measuredLegs?: number[];
@@ -28,7 +28,7 @@ export function useMapScene(
   {
     course,
     setNo,
-    visiblePaths = ALL_PATHS,
+    visiblePaths = ALL_PATHS_VISIBLE,
     showLegLengths = false,
     measuredLegs = NO_LEGS,
     coveredCircles,

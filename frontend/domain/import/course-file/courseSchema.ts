@@ -1,13 +1,20 @@
 import * as v from 'valibot';
 
-import { COURSE_TYPES } from '@/domain/course/courseTypes';
 import { COURSE_SCHEMA_VERSION, DEFAULT_COURSE_RULES } from '@/domain/course/createCourse';
-import { COURSE_LIMITS } from '@/domain/course/limits';
+import {
+  COURSE_TYPES,
+  DOG_SIZES,
+  ENTRY_POSITIONS,
+  TURN_DIRECTIONS,
+  UNITS,
+} from '@/domain/course/enumValues';
+import { COORDINATE_RANGE, COURSE_LIMITS } from '@/domain/course/limits';
+import { PATH_KINDS } from '@/domain/course/pathKinds';
 import type { Course } from '@/domain/course/types';
-import { isCalendarDate } from '@/domain/import/isCalendarDate';
 import { OBSTACLE_KINDS } from '@/domain/obstacles/obstacleSpecs';
 import { RULE_SET_IDS } from '@/domain/rules/ruleSets';
 import { RULE_VALUE_RANGES } from '@/domain/rules/ruleValueRanges';
+import { isCalendarDate } from '@/domain/units/calendarDate';
 
 const MIN_RING_SIDE_METRES = 9.144;
 /** With the `u` flag, the range matches only unpaired surrogates. */
@@ -39,7 +46,7 @@ function createTextSchema(minLength: number, maxLength: number): v.GenericSchema
 
 const IDENTIFIER_SCHEMA = createTextSchema(1, 64);
 const PROPERTY_TEXT_SCHEMA = createTextSchema(0, COURSE_LIMITS.textLength);
-const COORDINATE_SCHEMA = createNumberSchema(-100, 200);
+const COORDINATE_SCHEMA = createNumberSchema(COORDINATE_RANGE.min, COORDINATE_RANGE.max);
 const SET_NO_SCHEMA = createPositiveIntegerSchema(COURSE_LIMITS.numberSetCount);
 
 /** Gives the `toISOString` form, because the course list compares timestamps as strings. */
@@ -65,8 +72,8 @@ const OBSTACLE_SCHEMA = v.strictObject({
 const NUMBER_ENTRY_SCHEMA = v.strictObject({
   number: createPositiveIntegerSchema(Infinity),
   obstacleId: IDENTIFIER_SCHEMA,
-  position: v.picklist(['entry', 'exit', 'center']),
-  turnDirection: v.optional(v.picklist(['auto', 'left', 'right']), 'auto'),
+  position: v.picklist(ENTRY_POSITIONS),
+  turnDirection: v.optional(v.picklist(TURN_DIRECTIONS), 'auto'),
 });
 
 const NUMBER_SET_SCHEMA = v.strictObject({
@@ -80,7 +87,7 @@ const NUMBER_SET_SCHEMA = v.strictObject({
 
 const PATH_SCHEMA = v.strictObject({
   setNo: SET_NO_SCHEMA,
-  kind: v.picklist(['dog', 'judge', 'handler']),
+  kind: v.picklist(PATH_KINDS),
   points: v.pipe(
     v.array(v.strictObject({ x: COORDINATE_SCHEMA, y: COORDINATE_SCHEMA })),
     v.maxLength(COURSE_LIMITS.pointsPerPathKind),
@@ -94,7 +101,7 @@ const RULES_SCHEMA = v.strictObject({
   maxGap: createRuleValueSchema('gap'),
   minLength: createRuleValueSchema('length'),
   maxLength: createRuleValueSchema('length'),
-  dogSize: v.picklist(['small', 'large']),
+  dogSize: v.picklist(DOG_SIZES),
   speed: createRuleValueSchema('speed'),
 });
 
@@ -109,7 +116,7 @@ export const COURSE_SCHEMA = v.strictObject({
   id: IDENTIFIER_SCHEMA,
   schemaVersion: v.optional(createPositiveIntegerSchema(COURSE_SCHEMA_VERSION), 1),
   title: createTextSchema(1, COURSE_LIMITS.textLength),
-  units: v.picklist(['m', 'ft']),
+  units: v.picklist(UNITS),
   width: createNumberSchema(MIN_RING_SIDE_METRES, 60),
   length: createNumberSchema(MIN_RING_SIDE_METRES, 40),
   type: v.picklist(COURSE_TYPES),

@@ -1,5 +1,6 @@
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course } from '@/domain/course/types';
+import { getDistanceToRingEdge } from '@/domain/geometry/getDistanceToRingEdge';
 import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
 import { parseWithSchema } from '@/domain/import/parseWithSchema';
 import { assertCourseByteCount } from '@/domain/import/sizeLimits';
@@ -14,12 +15,12 @@ function assertValidField(isValid: boolean, field: string): void {
   if (!isValid) throw new ImportRefusedError({ code: 'invalidField', field });
 }
 
-function validateObstacles({ obstacles, width, length }: Course): void {
+function validateObstacles(course: Course): void {
   const obstacleIds = new Set<string>();
-  obstacles.forEach(({ id, x, y }, index) => {
+  course.obstacles.forEach(({ id, x, y }, index) => {
     assertValidField(!obstacleIds.has(id), `obstacles.${index}.id`);
     obstacleIds.add(id);
-    if (Math.max(-x, -y, x - width, y - length) > RING_TOLERANCE_METRES) {
+    if (getDistanceToRingEdge({ x, y }, course) < -RING_TOLERANCE_METRES) {
       throw new ImportRefusedError({ code: 'obstacleOutsideRing', field: `obstacles.${index}` });
     }
   });

@@ -1,6 +1,6 @@
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Obstacle, ObstacleKind, RingSize } from '@/domain/course/types';
-import { roundRotation } from '@/domain/editing/rounding';
+import { roundRotation } from '@/domain/geometry/angle';
 import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
 import { getDistance } from '@/domain/geometry/vector';
 import { createExcerpt } from '@/domain/import/createExcerpt';

@@ -1,11 +1,11 @@
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course, CourseType } from '@/domain/course/types';
 import { createExcerpt } from '@/domain/import/createExcerpt';
-import { isCalendarDate } from '@/domain/import/isCalendarDate';
 import type { CourseWarning } from '@/domain/import/types';
 import { cleanText } from '@/domain/text/cleanText';
 import { removeDuplicateTexts } from '@/domain/text/removeDuplicateTexts';
 import { truncateText } from '@/domain/text/truncateText';
+import { isCalendarDate } from '@/domain/units/calendarDate';
 
 import type { SourceCourse } from './sourceSchemas';
 

@@ -1,5 +1,5 @@
 import type { Course, EntryPosition, NumberEntry } from '@/domain/course/types';
-import { roundRotation } from '@/domain/editing/rounding';
+import { roundRotation } from '@/domain/geometry/angle';
 import type { CourseWarning, ParsedCourse } from '@/domain/import/types';
 import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
 

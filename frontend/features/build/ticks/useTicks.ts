@@ -1,5 +1,6 @@
 import { useServices } from '@/context/ServicesContext';
 import { useStoredValue } from '@/context/useStoredValue';
+import { toggleItem } from '@/domain/arrays/toggleItem';
 
 export type Ticks = {
   tickedKeys: ReadonlySet<string>;
@@ -20,11 +21,7 @@ export function useTicks(storageKey: string, itemKeys: string[]): Ticks {
     // A write before the first read would replace the stored ticks.
     if (!isLoaded) return;
     playHaptic();
-    setValue(
-      storedKeys.has(itemKey)
-        ? tickedKeys.filter((key) => key !== itemKey)
-        : [...tickedKeys, itemKey],
-    );
+    setValue(toggleItem(tickedKeys, itemKey));
   }
 
   return {

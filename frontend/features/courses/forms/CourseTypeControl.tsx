@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import SegmentedControl from '@/components/SegmentedControl';
-import { COURSE_TYPES } from '@/domain/course/courseTypes';
+import { COURSE_TYPES } from '@/domain/course/enumValues';
 import type { CourseType } from '@/domain/course/types';
 
 type Props = { value: CourseType | null; onChange: (type: CourseType) => void };

@@ -1,7 +1,7 @@
 import type { Course, CourseType, Units } from '@/domain/course/types';
 import { addLabels } from '@/domain/library/labels';
 import { cleanText } from '@/domain/text/cleanText';
-import { convertFromMetres, convertToMetres, roundToMillimetre } from '@/domain/units/conversion';
+import { convertToFieldValue, convertToMetres, roundToMillimetre } from '@/domain/units/conversion';
 import type { Formatters } from '@/domain/units/createFormatters';
 import { convertHeightFromCentimetres, convertHeightToCentimetres } from '@/domain/units/height';
 import { parseDecimal } from '@/domain/units/parseDecimal';
@@ -26,13 +26,9 @@ export type PropertyValues = RingSizeValues & {
 type Measurements = Pick<Course, 'width' | 'length' | 'height'>;
 type MeasurementValues = Pick<PropertyValues, 'units' | keyof Measurements>;
 
-function getDisplayedSide(metres: number, units: Units): number {
-  return Number(convertFromMetres(metres, units).toFixed(2));
-}
-
 function parseSide(text: string, units: Units, storedMetres: number): number {
   const side = parseDecimal(text);
-  if (side === null || side === getDisplayedSide(storedMetres, units)) return storedMetres;
+  if (side === null || side === convertToFieldValue(storedMetres, units)) return storedMetres;
   return roundToMillimetre(convertToMetres(side, units));
 }
 
@@ -60,8 +56,8 @@ export function formatMeasurements(
 ): MeasurementValues {
   return {
     units,
-    width: formatNumber(getDisplayedSide(width, units)),
-    length: formatNumber(getDisplayedSide(length, units)),
+    width: formatNumber(convertToFieldValue(width, units)),
+    length: formatNumber(convertToFieldValue(length, units)),
     height: height === null ? '' : formatNumber(convertHeightFromCentimetres(height, units)),
   };
 }

@@ -9,7 +9,7 @@ import CourseThumbnail from '@/components/course-map/CourseThumbnail';
 import { useLayout } from '@/components/useLayout';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
-import { COURSE_TYPES } from '@/domain/course/courseTypes';
+import { COURSE_TYPES } from '@/domain/course/enumValues';
 import type { Course } from '@/domain/course/types';
 import { createExampleCourse } from '@/domain/examples/createExampleCourse';
 import { useCurrentUser } from '@/features/auth/session/hooks';

@@ -7,6 +7,7 @@ import Chip from '@/components/Chip';
 import ChipGroup from '@/components/ChipGroup';
 import Sheet from '@/components/Sheet';
 import { useFormatters } from '@/components/useFormatters';
+import { toggleItem } from '@/domain/arrays/toggleItem';
 import type { Course, CourseType } from '@/domain/course/types';
 import type { Facet } from '@/domain/library/courseIndex';
 import { listFacetValues } from '@/domain/library/listFacetValues';
@@ -37,14 +38,6 @@ export default function FacetChip({ facet, courses, selectedKeys, onChange }: Pr
     return facet === 'grade' ? describeGrade(value, t) : value;
   }
 
-  function toggleKey(key: string): void {
-    onChange(
-      selectedKeys.includes(key)
-        ? selectedKeys.filter((otherKey) => otherKey !== key)
-        : [...selectedKeys, key],
-    );
-  }
-
   return (
     <>
       <Chip
@@ -73,7 +66,7 @@ export default function FacetChip({ facet, courses, selectedKeys, onChange }: Pr
                   icon={isSelected ? 'checkmark' : undefined}
                   label={describeValue(value)}
                   isSelected={isSelected}
-                  onPress={() => toggleKey(key)}
+                  onPress={() => onChange(toggleItem(selectedKeys, key))}
                 />
               );
             })}

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
+import { splitIntoBatches } from '@/domain/arrays/splitIntoBatches';
 import type { Course } from '@/domain/course/types';
 import type { KeyValueStorage, Unsubscribe } from '@/platform/services';
 
 import { createRecord, editRecord, type CourseRecord } from './courseRecord';
 import { RecordStorage } from './RecordStorage';
 import { RecordWriteQueue } from './RecordWriteQueue';
-import { splitIntoBatches } from './splitIntoBatches';
 
 const ADD_BATCH_SIZE = 100;
 

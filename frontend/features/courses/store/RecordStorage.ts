@@ -1,8 +1,8 @@
+import { splitIntoBatches } from '@/domain/arrays/splitIntoBatches';
 import type { KeyValueStorage } from '@/platform/services';
 
 import type { CourseRecord } from './courseRecord';
 import { parseRecord, serializeRecord } from './recordFormat';
-import { splitIntoBatches } from './splitIntoBatches';
 import { StorageWriteError } from './StorageWriteError';
 
 const RECORD_PREFIX = 'course/';

@@ -1,8 +1,9 @@
 import type { Projection } from '@/domain/camera/projection';
+import { findObstacles } from '@/domain/course/findObstacles';
 import type { Obstacle, Point, RingSize } from '@/domain/course/types';
 import { getGroupBounds } from '@/domain/editing/clampToRing';
-import { findObstacles } from '@/domain/editing/findObstacles';
 import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
+import { getDistanceToRingEdge } from '@/domain/geometry/getDistanceToRingEdge';
 import { movePoint } from '@/domain/geometry/vector';
 import {
   getCenterLinePose,
@@ -72,8 +73,7 @@ function listHandles(obstacles: Obstacle[], ring: RingSize, gap: number): Select
   if (obstacles.length === 1 && obstacles[0].kind === 'tunnel')
     return listTunnelHandles(obstacles[0], gap);
 
-  const getOverhang = ({ x, y }: Point): number =>
-    Math.max(0, -x, -y, x - ring.width, y - ring.length);
+  const getOverhang = (point: Point): number => Math.max(0, -getDistanceToRingEdge(point, ring));
   const [rotatePosition, movePosition] = listHandlePositions(obstacles, gap).sort(
     (first, second) => getOverhang(first) - getOverhang(second),
   );

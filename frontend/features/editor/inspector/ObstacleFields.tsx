@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/Button';
-import { findObstacle } from '@/domain/editing/findObstacles';
+import { findObstacle } from '@/domain/course/findObstacles';
 import { isNumberable } from '@/domain/obstacles/obstacleSpecs';
 
 import { getActiveEntries } from '../store/selection';

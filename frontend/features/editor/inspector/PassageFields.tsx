@@ -5,13 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import Button from '@/components/Button';
 import SegmentedControl from '@/components/SegmentedControl';
 import { SPACING } from '@/constants/theme';
+import { TURN_DIRECTIONS } from '@/domain/course/enumValues';
 import type { NumberEntry } from '@/domain/course/types';
 import { canSwitchEntrySide, setTurnDirection } from '@/domain/numbering/passageOptions';
 
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 import { useSwitchEntrySide } from '../useSwitchEntrySide';
-
-const TURN_DIRECTIONS = ['auto', 'left', 'right'] as const;
 
 type Props = { entry: NumberEntry };
 

@@ -7,7 +7,7 @@ import { SPACING } from '@/constants/theme';
 import type { Obstacle } from '@/domain/course/types';
 import { reshapeObstacle } from '@/domain/editing/reshapeObstacle';
 import { setObstacleCenter } from '@/domain/editing/transformObstacles';
-import { convertFromMetres, convertToMetres } from '@/domain/units/conversion';
+import { convertFromMetres, convertToFieldValue, convertToMetres } from '@/domain/units/conversion';
 
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 
@@ -30,7 +30,7 @@ export default function PoseFields({ obstacle }: Props): ReactElement {
           label={t('editor.inspector.coordinate', { axis, units })}
           value={convertFromMetres(obstacle[axis], units)}
           unit={units}
-          range={{ min: 0, max: Number(convertFromMetres(ringSide, units).toFixed(2)) }}
+          range={{ min: 0, max: convertToFieldValue(ringSide, units) }}
           onCommit={(value) =>
             applyEdit((course) =>
               setObstacleCenter(course, obstacle.id, { [axis]: convertToMetres(value, units) }),

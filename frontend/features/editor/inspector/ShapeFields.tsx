@@ -6,7 +6,11 @@ import { useFormatters } from '@/components/useFormatters';
 import type { Obstacle } from '@/domain/course/types';
 import { reshapeObstacle } from '@/domain/editing/reshapeObstacle';
 import { getObstacleCurve, getObstacleLength } from '@/domain/obstacles/centerLine';
-import { TUNNEL_CURVE_RANGE, TUNNEL_LENGTH_RANGE } from '@/domain/obstacles/tunnel';
+import {
+  TUNNEL_CURVE_RANGE,
+  TUNNEL_LENGTH_RANGE,
+  TUNNEL_LENGTH_STEP,
+} from '@/domain/obstacles/tunnel';
 import {
   getWeaveLength,
   getWeavePoleCount,
@@ -15,7 +19,6 @@ import {
 
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 
-const LENGTH_STEP_METRES = 0.5;
 const CURVE_STEP_DEGREES = 15;
 
 type Props = { obstacle: Obstacle };
@@ -59,7 +62,7 @@ export default function ShapeFields({ obstacle }: Props): ReactElement | null {
         label={t('editor.inspector.length')}
         value={tunnelLength}
         valueText={formatDistance(tunnelLength, units)}
-        step={LENGTH_STEP_METRES}
+        step={TUNNEL_LENGTH_STEP}
         onChange={(length) => changeShape({ length })}
       />
       <Stepper

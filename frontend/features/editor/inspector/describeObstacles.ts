@@ -1,16 +1,13 @@
 import type { TFunction } from 'i18next';
 
+import { findObstacles } from '@/domain/course/findObstacles';
+import { getObstacleNumbers } from '@/domain/course/getObstacleNumbers';
 import type { Course, Obstacle } from '@/domain/course/types';
-import { findObstacles } from '@/domain/editing/findObstacles';
-
-import { getActiveEntries } from '../store/selection';
 
 /** Returns the kind with the obstacle's numbers in the active set, such as "Jump · 11, 17". */
 export function describeObstacle(course: Course, obstacle: Obstacle, t: TFunction): string {
   const name = t(`common.obstacles.${obstacle.kind}`);
-  const numbers = getActiveEntries({ course })
-    .filter(({ obstacleId }) => obstacleId === obstacle.id)
-    .map(({ number }) => number);
+  const numbers = getObstacleNumbers(course, course.activeSet, obstacle.id);
   return numbers.length > 0 ? `${name} · ${numbers.join(', ')}` : name;
 }
 

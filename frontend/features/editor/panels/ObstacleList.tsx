@@ -7,8 +7,8 @@ import EmptyState from '@/components/EmptyState';
 import ListRow from '@/components/ListRow';
 import { useFormatters } from '@/components/useFormatters';
 import { SPACING } from '@/constants/theme';
+import { findObstacle } from '@/domain/course/findObstacles';
 import type { Course, Obstacle } from '@/domain/course/types';
-import { findObstacle } from '@/domain/editing/findObstacles';
 
 import { describeObstacle } from '../inspector/describeObstacles';
 import { getActiveEntries } from '../store/selection';

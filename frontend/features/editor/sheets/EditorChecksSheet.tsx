@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import type { HighlightedFinding } from '@/domain/rules/types';
 import ChecksSheet from '@/features/checks/ChecksSheet';
 
-import type { HighlightedFinding } from '../store/editorState';
 import { useEditorActions, useEditorStore } from '../store/useEditorStore';
 
 export default function EditorChecksSheet(): ReactElement {

@@ -1,3 +1,5 @@
+import { toggleItem } from '@/domain/arrays/toggleItem';
+import { ALL_PATHS_VISIBLE } from '@/domain/course/pathKinds';
 import type { Course } from '@/domain/course/types';
 
 import type { SetEditorState, ViewActions, ViewState } from './editorState';
@@ -14,7 +16,7 @@ export function createViewSlice(
     paletteKind: initialCourse.type === 'hooper' ? 'hoop' : 'jump',
     pathTool: 'dog',
     isMultiSelect: false,
-    visiblePaths: { dog: true, judge: true, handler: true },
+    visiblePaths: ALL_PATHS_VISIBLE,
     showLegLengths: false,
     isViewRotated: false,
     openSheetName: null,
@@ -44,11 +46,7 @@ export function createViewSlice(
         selectedIds: course.obstacles.map(({ id }) => id),
       })),
     toggleSelectedId: (obstacleId) =>
-      set(({ selectedIds }) => ({
-        selectedIds: selectedIds.includes(obstacleId)
-          ? selectedIds.filter((id) => id !== obstacleId)
-          : [...selectedIds, obstacleId],
-      })),
+      set(({ selectedIds }) => ({ selectedIds: toggleItem(selectedIds, obstacleId) })),
     setSelectedNumber: (selectedNumber) => set({ selectedNumber, insertionNumber: null }),
     setInsertionNumber: (insertionNumber) => set({ insertionNumber }),
     setSelectedControlPointIndex: (selectedControlPointIndex) => set({ selectedControlPointIndex }),

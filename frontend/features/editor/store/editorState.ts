@@ -1,7 +1,9 @@
 import type { StoreApi } from 'zustand';
 
+import type { PathVisibility } from '@/domain/course/pathKinds';
 import type { Course, CourseRules, ObstacleKind, PathKind, Point } from '@/domain/course/types';
 import type { EditRefusedError } from '@/domain/editing/EditRefusedError';
+import type { HighlightedFinding } from '@/domain/rules/types';
 
 import type { HistoryStep } from './history';
 import type { ScreenAxis, ScreenDirection } from './screenDirections';
@@ -13,12 +15,6 @@ export type PathTool = PathKind | 'erase';
 
 /** A pure edit. It returns its argument to change nothing, or throws `EditRefusedError`. */
 export type CourseEdit = (course: Course) => Course;
-
-export type HighlightedFinding = {
-  obstacleIds: string[];
-  legFromNumbers: number[];
-  message: string;
-};
 
 export type EditorSheetName =
   | 'menu'
@@ -75,7 +71,7 @@ export type ViewState = {
   /** The number that the next tapped obstacle gets, or null to append. */
   insertionNumber: number | null;
   selectedControlPointIndex: number | null;
-  visiblePaths: Record<PathKind, boolean>;
+  visiblePaths: PathVisibility;
   showLegLengths: boolean;
   /** When true, ring +x points up the screen and ring +y points left. */
   isViewRotated: boolean;

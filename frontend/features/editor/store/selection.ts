@@ -1,6 +1,6 @@
+import { findObstacles } from '@/domain/course/findObstacles';
 import { getEntries } from '@/domain/course/getEntries';
 import type { Course, NumberEntry } from '@/domain/course/types';
-import { findObstacles } from '@/domain/editing/findObstacles';
 
 import type { EditorState } from './editorState';
 

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, useContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
 import type { EditorActions, EditorState } from './editorState';
@@ -8,7 +8,7 @@ export type EditorStore = StoreApi<EditorState>;
 export const EditorStoreContext = createContext<EditorStore | null>(null);
 
 export function useEditorStoreApi(): EditorStore {
-  const store = use(EditorStoreContext);
+  const store = useContext(EditorStoreContext);
   if (!store) throw new Error('useEditorStoreApi requires an EditorStoreContext provider');
   return store;
 }

@@ -6,14 +6,14 @@ import Card from '@/components/Card';
 import PathLegendSample from '@/components/course-map/PathLegendSample';
 import SwitchRow from '@/components/SwitchRow';
 import { SPACING } from '@/constants/theme';
-import { hasPath, PATH_KINDS } from '@/domain/course/pathKinds';
-import type { Course, PathKind } from '@/domain/course/types';
+import { hasPath, PATH_KINDS, type PathVisibility } from '@/domain/course/pathKinds';
+import type { Course } from '@/domain/course/types';
 
 type Props = {
   course: Course;
   setNo: number;
-  value: Record<PathKind, boolean>;
-  onChange: (value: Record<PathKind, boolean>) => void;
+  value: PathVisibility;
+  onChange: (value: PathVisibility) => void;
 };
 
 /** The map's legend, with a switch for each kind of path that the set has. */

@@ -8,7 +8,8 @@ import Card from '@/components/Card';
 import ZoomableCourseMap from '@/components/course-map/ZoomableCourseMap';
 import Notice from '@/components/Notice';
 import { SPACING } from '@/constants/theme';
-import { listSetNumbers } from '@/domain/numbering/numberSets';
+import { ALL_PATHS_VISIBLE } from '@/domain/course/pathKinds';
+import { listSetNumbers, resolveSetNo } from '@/domain/numbering/numberSets';
 import MapPanelScreen from '@/features/build/MapPanelScreen';
 import MeasuringProvider from '@/features/build/measuring/MeasuringProvider';
 import CourseFacts from '@/features/sharing/CourseFacts';
@@ -33,9 +34,9 @@ export default function SharedCourseOverview({
   const { t } = useTranslation();
   const { kind, course, isStale } = share;
   const [selectedSetNo, setSelectedSetNo] = useState(course.activeSet);
-  const [visiblePaths, setVisiblePaths] = useState({ dog: true, handler: true, judge: true });
+  const [visiblePaths, setVisiblePaths] = useState(ALL_PATHS_VISIBLE);
   const setNumbers = listSetNumbers(course);
-  const setNo = setNumbers.includes(selectedSetNo) ? selectedSetNo : course.activeSet;
+  const setNo = resolveSetNo(course, selectedSetNo);
 
   return (
     <MapPanelScreen

@@ -38,22 +38,22 @@ export function findDesignDifferences(mine: Course, server: Course): DesignDiffe
     }
   }
 
-  function differsIn(selectPart: (course: Course) => unknown): boolean {
+  function isPartDifferent(selectPart: (course: Course) => unknown): boolean {
     return !isEqual(selectPart(mine), selectPart(server));
   }
 
   return {
     obstacles,
-    hasObstacleDifferences: differsIn((course) => course.obstacles),
+    hasObstacleDifferences: isPartDifferent((course) => course.obstacles),
     setsWithOtherNumbers: SET_NUMBERS.filter((setNo) =>
-      differsIn((course) => course.numberSets.find((numberSet) => numberSet.setNo === setNo)),
+      isPartDifferent((course) => course.numberSets.find((numberSet) => numberSet.setNo === setNo)),
     ),
     setsWithOtherPaths: SET_NUMBERS.filter((setNo) =>
-      differsIn((course) =>
+      isPartDifferent((course) =>
         course.paths.filter((path) => path.setNo === setNo && path.points.length > 0),
       ),
     ),
-    hasOtherRules: differsIn((course) => course.rules),
-    hasOtherUnderlay: differsIn((course) => course.underlayCourseId ?? null),
+    hasOtherRules: isPartDifferent((course) => course.rules),
+    hasOtherUnderlay: isPartDifferent((course) => course.underlayCourseId ?? null),
   };
 }

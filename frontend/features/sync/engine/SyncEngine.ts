@@ -133,7 +133,7 @@ export class SyncEngine {
     const { storage, store } = this.options;
     const storedCursor = await storage
       .getItem(CURSOR_KEY)
-      .then((value): Cursor => ({ ...(JSON.parse(value ?? '{}') as Cursor) }))
+      .then((value): Cursor => ({ ...JSON.parse(value ?? '{}') }))
       .catch((): Cursor => ({}));
     this.storedCursor = storedCursor;
     this.cursor = storedCursor;

@@ -1,5 +1,5 @@
+import { findObstacles } from '@/domain/course/findObstacles';
 import type { Point } from '@/domain/course/types';
-import { findObstacles } from '@/domain/editing/findObstacles';
 
 import type { SelectionHandle } from '../selectionHandles';
 import { createBendTunnelGesture } from './bendTunnelGesture';

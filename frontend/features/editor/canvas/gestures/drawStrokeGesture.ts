@@ -1,5 +1,6 @@
+import type { StrokeKind } from '@/domain/course/pathKinds';
 import type { Point } from '@/domain/course/types';
-import { addStroke, type StrokeKind } from '@/domain/editing/strokes';
+import { addStroke } from '@/domain/editing/strokes';
 
 import type { DragGesture, GestureContext } from './types';
 

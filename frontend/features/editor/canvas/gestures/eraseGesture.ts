@@ -1,4 +1,5 @@
 import { getTouchRadius } from '@/components/course-map/camera/touchMetrics';
+import { STROKE_KINDS } from '@/domain/course/pathKinds';
 import type { Course, Point } from '@/domain/course/types';
 import { eraseStrokes } from '@/domain/editing/strokes';
 
@@ -12,7 +13,7 @@ function eraseVisibleStrokes(
   course: Course,
   points: Point[],
 ): Course {
-  const kinds = (['judge', 'handler'] as const).filter((kind) => editor.visiblePaths[kind]);
+  const kinds = STROKE_KINDS.filter((kind) => editor.visiblePaths[kind]);
   return eraseStrokes(course, course.activeSet, kinds, points, getTouchRadius(projection));
 }
 

@@ -3,13 +3,10 @@ import { reshapeObstacle } from '@/domain/editing/reshapeObstacle';
 import { clamp } from '@/domain/geometry/clamp';
 import { addVectors, rotatePoint, subtractVectors } from '@/domain/geometry/vector';
 import { getCenterLinePose, getObstacleLength } from '@/domain/obstacles/centerLine';
-import { TUNNEL_LENGTH_RANGE } from '@/domain/obstacles/tunnel';
+import { TUNNEL_LENGTH_RANGE, TUNNEL_LENGTH_STEP } from '@/domain/obstacles/tunnel';
 
 import { createSnapReporter } from './snapping';
 import type { DragFeedback, DragGesture, GestureContext } from './types';
-
-/** In metres. */
-const LENGTH_STEP = 0.5;
 
 /** Lengthens or shortens `tunnel` at its exit, while its entry stays in position. */
 export function createResizeTunnelGesture(
@@ -22,8 +19,14 @@ export function createResizeTunnelGesture(
 
   function update(point: Point): DragFeedback {
     const forwardDistance = rotatePoint(point, startPoint, -exitHeading).x - startPoint.x;
-    const stepCount = Math.round((getObstacleLength(tunnel) + forwardDistance) / LENGTH_STEP);
-    const length = clamp(stepCount * LENGTH_STEP, TUNNEL_LENGTH_RANGE.min, TUNNEL_LENGTH_RANGE.max);
+    const stepCount = Math.round(
+      (getObstacleLength(tunnel) + forwardDistance) / TUNNEL_LENGTH_STEP,
+    );
+    const length = clamp(
+      stepCount * TUNNEL_LENGTH_STEP,
+      TUNNEL_LENGTH_RANGE.min,
+      TUNNEL_LENGTH_RANGE.max,
+    );
     reportSnap(length);
     const offset = subtractVectors(
       getCenterLinePose(tunnel, 0),

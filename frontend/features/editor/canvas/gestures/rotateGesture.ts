@@ -1,5 +1,5 @@
+import { findObstacles } from '@/domain/course/findObstacles';
 import type { Course, Obstacle, Point } from '@/domain/course/types';
-import { findObstacles } from '@/domain/editing/findObstacles';
 import { getSelectionCentroid, rotateObstacles } from '@/domain/editing/transformObstacles';
 import { getAngleDifference, normalizeAngle } from '@/domain/geometry/angle';
 import { getDistance, getHeading, rotatePoint } from '@/domain/geometry/vector';

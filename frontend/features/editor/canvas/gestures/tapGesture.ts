@@ -1,16 +1,16 @@
 import { getTouchRadius } from '@/components/course-map/camera/touchMetrics';
 import { findTapTarget } from '@/components/course-map/scene/findTapTarget';
 import type { MapScene } from '@/components/course-map/scene/types';
-import type { ObstacleKind, Point } from '@/domain/course/types';
+import type { Point } from '@/domain/course/types';
+import { getDistanceToRingEdge } from '@/domain/geometry/getDistanceToRingEdge';
 import { getDistance } from '@/domain/geometry/vector';
+import { canSpanTunnel } from '@/domain/obstacles/doObstaclesOverlap';
 
 import { HANDLE_RADIUS } from '../selectionHandles';
 import { tapDogPath } from './controlPointGesture';
 import { tapEraser } from './eraseGesture';
 import { findHandle, findNearestObstacle, findStackedObstacles } from './hitTesting';
 import type { GestureContext } from './types';
-
-const RAISED_KINDS: ObstacleKind[] = ['aFrame', 'dogWalk'];
 
 /** A tap on a drawn handle does nothing. Around it, a tap still places or deselects. */
 function isOnHandle(context: GestureContext, point: Point): boolean {
@@ -39,11 +39,10 @@ function tapToSelect(context: GestureContext, point: Point): void {
 /** A tap directly on an obstacle selects it, except that a tunnel goes under a raised plank. */
 function tapToPlace(context: GestureContext, point: Point): void {
   const { editor, projection } = context;
-  const { width, length } = editor.course;
   const obstacle = findStackedObstacles(context, point).find(
-    ({ kind }) => editor.paletteKind !== 'tunnel' || !RAISED_KINDS.includes(kind),
+    ({ kind }) => editor.paletteKind !== 'tunnel' || !canSpanTunnel(kind),
   );
-  const distanceOutsideRing = Math.max(-point.x, -point.y, point.x - width, point.y - length);
+  const distanceOutsideRing = -getDistanceToRingEdge(point, editor.course);
 
   if (obstacle) editor.setSelectedIds([obstacle.id]);
   else if (distanceOutsideRing > getTouchRadius(projection)) editor.clearSelection();

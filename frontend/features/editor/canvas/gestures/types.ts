@@ -1,6 +1,6 @@
 import type { Projection } from '@/domain/camera/projection';
+import type { StrokeKind } from '@/domain/course/pathKinds';
 import type { Point } from '@/domain/course/types';
-import type { StrokeKind } from '@/domain/editing/strokes';
 
 import type { EditorState } from '../../store/editorState';
 import type { SelectionHandle } from '../selectionHandles';
