@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { calculateRetryDelayMs } from '@/features/sync/engine/calculateRetryDelayMs';
+import { calculateRetryDelayMs } from '@/api/calculateRetryDelayMs';
 import en from '@/locales/en';
 import { LANGUAGES, type Language } from '@/locales/languages';
 import type { LoadedTranslations, Translation } from '@/locales/translations';

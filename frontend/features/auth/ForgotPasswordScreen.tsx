@@ -5,14 +5,14 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
 import Notice from '@/components/Notice';
+import RequestErrorNotice from '@/components/RequestErrorNotice';
 import { useGoBack } from '@/components/useGoBack';
+import { useRequestForm } from '@/components/useRequestForm';
 
 import AuthLayout from './AuthLayout';
 import { createEmailSchema } from './credentialSchemas';
 import EmailField from './EmailField';
-import RequestErrorNotice from './RequestErrorNotice';
 import { useSessionActions } from './session/hooks';
-import { useRequestForm } from './useRequestForm';
 
 export default function ForgotPasswordScreen(): ReactElement {
   const { t } = useTranslation();

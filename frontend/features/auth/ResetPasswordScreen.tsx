@@ -5,15 +5,15 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
 import Notice from '@/components/Notice';
+import RequestErrorNotice from '@/components/RequestErrorNotice';
 import { useGoBack } from '@/components/useGoBack';
+import { useRequestForm } from '@/components/useRequestForm';
 import type { ScreenProps } from '@/config/routes';
 
 import AuthLayout from './AuthLayout';
 import { createNewPasswordSchema } from './credentialSchemas';
 import NewPasswordField from './NewPasswordField';
-import RequestErrorNotice from './RequestErrorNotice';
 import { useSessionActions } from './session/hooks';
-import { useRequestForm } from './useRequestForm';
 
 export default function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
   const { t } = useTranslation();

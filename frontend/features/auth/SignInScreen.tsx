@@ -6,8 +6,10 @@ import Button from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
 import Notice from '@/components/Notice';
 import PasswordField from '@/components/PasswordField';
+import RequestErrorNotice from '@/components/RequestErrorNotice';
 import SegmentedControl from '@/components/SegmentedControl';
 import UnitsControl from '@/components/UnitsControl';
+import { useRequestForm } from '@/components/useRequestForm';
 import type { ScreenProps } from '@/config/routes';
 import { SPACING } from '@/constants/theme';
 import { useLanguage } from '@/context/LanguageContext';
@@ -21,9 +23,7 @@ import {
   MIN_PASSWORD_LENGTH,
 } from './credentialSchemas';
 import EmailField from './EmailField';
-import RequestErrorNotice from './RequestErrorNotice';
 import { useSession, useSessionActions } from './session/hooks';
-import { useRequestForm } from './useRequestForm';
 
 type Mode = 'signIn' | 'register';
 type FormValues = { email: string; password: string; units: Units };

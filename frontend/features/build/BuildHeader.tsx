@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import Chip from '@/components/Chip';
 import IconButton from '@/components/IconButton';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import OptionSheet from '@/components/OptionSheet';
 import ScreenHeader from '@/components/ScreenHeader';
 import { useLayout } from '@/components/useLayout';
 import type { Course } from '@/domain/course/types';
 import { listSetNumbers } from '@/domain/numbering/numberSets';
 import { buildDogPath } from '@/domain/path/buildDogPath';
-
-import { useMeasuring } from './measuring/useMeasuring';
 
 type Props = {
   course: Course;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import PathLayer from '@/components/course-map/layers/PathLayer';
+import MeasuringMap from '@/components/measuring/MeasuringMap';
 import { getObstacleNumbers } from '@/domain/course/getObstacleNumbers';
 import type { Course } from '@/domain/course/types';
 import { getPoseAtDistance } from '@/domain/geometry/polyline';
 import { buildDogPath } from '@/domain/path/buildDogPath';
 
 import type { BuildSelection } from './buildSelection';
-import CrewMap from './CrewMap';
 
 type Props = {
   course: Course;
@@ -37,7 +37,7 @@ export default function BuildMap({
   }
 
   return (
-    <CrewMap
+    <MeasuringMap
       course={course}
       setNo={setNo}
       highlightedObstacleIds={selection ? [selection.obstacleId] : []}

@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import MapPanelScreen from '@/components/MapPanelScreen';
+import MeasuringProvider from '@/components/measuring/MeasuringProvider';
+import EmptyList from '@/components/position-list/EmptyList';
 import SegmentedControl from '@/components/SegmentedControl';
+import { useTicks } from '@/components/ticks/useTicks';
+import { useKeepScreenAwake } from '@/components/useKeepScreenAwake';
 import { getPlacementKey } from '@/domain/build/getPlacementKey';
 import type { Course } from '@/domain/course/types';
 import { resolveSetNo } from '@/domain/numbering/numberSets';
@@ -10,12 +15,7 @@ import BuildHeader from './BuildHeader';
 import BuildMap from './BuildMap';
 import { resolveSelection, type BuildSelection } from './buildSelection';
 import Checklist from './Checklist';
-import EmptyList from './list/EmptyList';
-import MapPanelScreen from './MapPanelScreen';
-import MeasuringProvider from './measuring/MeasuringProvider';
 import NumberList from './NumberList';
-import { useTicks } from './ticks/useTicks';
-import { useKeepScreenAwake } from './useKeepScreenAwake';
 
 const TABS = ['numbers', 'checklist'] as const;
 

@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Chip from '@/components/Chip';
+import CoordinateHeader from '@/components/position-list/CoordinateHeader';
+import SelectionList from '@/components/position-list/SelectionList';
+import TickProgress from '@/components/ticks/TickProgress';
+import type { Ticks } from '@/components/ticks/useTicks';
 import { listChecklistItems } from '@/domain/build/checklist';
 import type { Course } from '@/domain/course/types';
 
 import type { BuildSelection } from './buildSelection';
 import ChecklistRow from './ChecklistRow';
 import EquipmentSheet from './EquipmentSheet';
-import CoordinateHeader from './list/CoordinateHeader';
-import SelectionList from './list/SelectionList';
-import TickProgress from './ticks/TickProgress';
-import type { Ticks } from './ticks/useTicks';
 
 type Props = {
   course: Course;

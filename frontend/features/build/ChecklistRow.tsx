@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMeasuring } from '@/components/measuring/useMeasuring';
+import PositionRow from '@/components/position-list/PositionRow';
+import TickCheckbox from '@/components/ticks/TickCheckbox';
+import type { Ticks } from '@/components/ticks/useTicks';
 import type { ChecklistItem } from '@/domain/build/checklist';
 import { isHeavyObstacle } from '@/domain/build/equipment';
 import { getPlacementKey } from '@/domain/build/getPlacementKey';
-
-import PositionRow from './list/PositionRow';
-import { useMeasuring } from './measuring/useMeasuring';
-import TickCheckbox from './ticks/TickCheckbox';
-import type { Ticks } from './ticks/useTicks';
 
 type Props = {
   item: ChecklistItem;

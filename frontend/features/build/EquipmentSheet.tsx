@@ -5,13 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
 import ObstacleIcon from '@/components/course-map/ObstacleIcon';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import Sheet from '@/components/Sheet';
 import { COLORS, SIZES, SPACING } from '@/constants/theme';
 import { countEquipment } from '@/domain/build/checklist';
 import { isHeavyObstacle } from '@/domain/build/equipment';
 import type { Obstacle } from '@/domain/course/types';
-
-import { useMeasuring } from './measuring/useMeasuring';
 
 type Props = { obstacles: Obstacle[]; onClose: () => void };
 

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
+import CoordinateHeader from '@/components/position-list/CoordinateHeader';
+import EmptyList from '@/components/position-list/EmptyList';
+import SelectionList from '@/components/position-list/SelectionList';
 import { SPACING } from '@/constants/theme';
 import { listNumberedObstacles } from '@/domain/build/listNumberedObstacles';
 import type { Course } from '@/domain/course/types';
 
 import type { BuildSelection } from './buildSelection';
-import CoordinateHeader from './list/CoordinateHeader';
-import EmptyList from './list/EmptyList';
-import SelectionList from './list/SelectionList';
 import NumberRow from './NumberRow';
 
 type Props = {

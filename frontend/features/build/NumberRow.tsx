@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
+import PositionRow from '@/components/position-list/PositionRow';
 import { COLORS, MAX_FONT_SCALE, RADII, SIZES } from '@/constants/theme';
 import type { NumberedObstacle } from '@/domain/build/listNumberedObstacles';
-
-import PositionRow from './list/PositionRow';
-import { useMeasuring } from './measuring/useMeasuring';
 
 type Props = { item: NumberedObstacle; isSelected: boolean; onPress: () => void };
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import CoordinateHeader from '@/components/position-list/CoordinateHeader';
+import EmptyList from '@/components/position-list/EmptyList';
+import SelectionList from '@/components/position-list/SelectionList';
 import { SPACING } from '@/constants/theme';
 import type { CourseComparison } from '@/domain/compare/compareCourses';
-import CoordinateHeader from '@/features/build/list/CoordinateHeader';
-import EmptyList from '@/features/build/list/EmptyList';
-import SelectionList from '@/features/build/list/SelectionList';
 
 import ChangeCountBadges from './ChangeCountBadges';
 import ChangeRow from './ChangeRow';

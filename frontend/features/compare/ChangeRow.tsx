@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg from 'react-native-svg';
 
+import { useMeasuring } from '@/components/measuring/useMeasuring';
+import PositionRow from '@/components/position-list/PositionRow';
 import type { ObstacleChange } from '@/domain/compare/compareCourses';
 import { getLatestObstacle } from '@/domain/compare/obstaclePairing';
 import { exceedsAngleTolerance, exceedsPositionTolerance } from '@/domain/compare/tolerances';
-import PositionRow from '@/features/build/list/PositionRow';
-import { useMeasuring } from '@/features/build/measuring/useMeasuring';
 
 import ChangeBadge from './ChangeBadge';
 import { getSymbolColor, type ChangeSymbol } from './changeStyles';

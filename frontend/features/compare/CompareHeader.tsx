@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
 import IconButton from '@/components/IconButton';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import ScreenHeader from '@/components/ScreenHeader';
 import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
-import { useMeasuring } from '@/features/build/measuring/useMeasuring';
 
 type Props = { sourceTitle: string; targetTitle: string; onSwap: () => void };
 

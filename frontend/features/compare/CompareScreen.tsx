@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import MeasuringProvider from '@/components/measuring/MeasuringProvider';
 import type { ScreenProps } from '@/config/routes';
-import MeasuringProvider from '@/features/build/measuring/MeasuringProvider';
 import CourseNotFound from '@/features/courses/CourseNotFound';
 import { useCourse } from '@/features/courses/store/hooks';
 

@@ -2,16 +2,16 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import MapPanelScreen from '@/components/MapPanelScreen';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import Notice from '@/components/Notice';
 import SegmentedControl from '@/components/SegmentedControl';
 import { useFormatters } from '@/components/useFormatters';
+import { useKeepScreenAwake } from '@/components/useKeepScreenAwake';
 import { SPACING } from '@/constants/theme';
 import { compareCourses } from '@/domain/compare/compareCourses';
 import { getEnclosingRingSize } from '@/domain/compare/ringSizes';
 import type { Course } from '@/domain/course/types';
-import MapPanelScreen from '@/features/build/MapPanelScreen';
-import { useMeasuring } from '@/features/build/measuring/useMeasuring';
-import { useKeepScreenAwake } from '@/features/build/useKeepScreenAwake';
 
 import ChangeList from './ChangeList';
 import CompareHeader from './CompareHeader';

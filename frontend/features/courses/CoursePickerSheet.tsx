@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import Card from '@/components/Card';
+import CourseSummary from '@/components/course/CourseSummary';
+import { describeCourseClass } from '@/components/course/describeCourseClass';
 import EmptyState from '@/components/EmptyState';
 import Sheet from '@/components/Sheet';
 import { SPACING } from '@/constants/theme';
@@ -11,8 +13,6 @@ import { EMPTY_FACET_SELECTION, filterCourses } from '@/domain/library/filterCou
 import { sortCourses } from '@/domain/library/sortCourses';
 
 import CourseSearchField from './CourseSearchField';
-import CourseSummary from './CourseSummary';
-import { describeCourseClass } from './describeCourseClass';
 import { useCourseRecords } from './store/hooks';
 
 type Props = {

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import Card from '@/components/Card';
 import Icon from '@/components/Icon';
 import ListRow from '@/components/ListRow';
+import OriginDiagram from '@/components/measuring/OriginDiagram';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import Notice from '@/components/Notice';
 import { SPACING } from '@/constants/theme';
-import OriginDiagram from '@/features/build/measuring/OriginDiagram';
-import { useMeasuring } from '@/features/build/measuring/useMeasuring';
 
 export default function CrewCopyOptions(): ReactElement {
   const { t } = useTranslation();

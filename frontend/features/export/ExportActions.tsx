@@ -9,8 +9,8 @@ import { SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import type { Course } from '@/domain/course/types';
 import { listSetNumbers } from '@/domain/numbering/numberSets';
+import { createSafeFileName } from '@/domain/text/createSafeFileName';
 
-import { createSafeFileName } from './createSafeFileName';
 import type { ExportOptions } from './exportOptions';
 import { getPngOrientation } from './getPngOrientation';
 import CourseSheet from './sheet/CourseSheet';

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import MeasuringProvider from '@/components/measuring/MeasuringProvider';
 import Screen from '@/components/Screen';
 import ScreenHeader from '@/components/ScreenHeader';
 import { useLayout } from '@/components/useLayout';
 import type { ScreenProps } from '@/config/routes';
 import { SIZES, SPACING } from '@/constants/theme';
 import { resolveSetNo } from '@/domain/numbering/numberSets';
-import MeasuringProvider from '@/features/build/measuring/MeasuringProvider';
 import CourseNotFound from '@/features/courses/CourseNotFound';
 import { useCourse } from '@/features/courses/store/hooks';
 import { usePauseThumbnails } from '@/features/sync/hooks';

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import ZoomableCourseMap from '@/components/course-map/ZoomableCourseMap';
+import MapPanelScreen from '@/components/MapPanelScreen';
+import RequestErrorNotice from '@/components/RequestErrorNotice';
 import ScreenHeader from '@/components/ScreenHeader';
 import { SPACING } from '@/constants/theme';
 import type { Course, CourseType } from '@/domain/course/types';
 import type { CourseImport } from '@/domain/import/types';
-import RequestErrorNotice from '@/features/auth/RequestErrorNotice';
-import MapPanelScreen from '@/features/build/MapPanelScreen';
 
 import ImportProgressScreen from './ImportProgressScreen';
 import PreviewList from './PreviewList';

@@ -4,15 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Card from '@/components/Card';
+import CourseFacts from '@/components/course/CourseFacts';
+import CourseSummary from '@/components/course/CourseSummary';
+import CourseTypeControl from '@/components/course/CourseTypeControl';
+import { describeCourseClass } from '@/components/course/describeCourseClass';
 import Notice from '@/components/Notice';
 import PressableSurface from '@/components/PressableSurface';
 import { SPACING } from '@/constants/theme';
 import type { Course, CourseType } from '@/domain/course/types';
 import type { ImportWarning } from '@/domain/import/types';
-import CourseSummary from '@/features/courses/CourseSummary';
-import { describeCourseClass } from '@/features/courses/describeCourseClass';
-import CourseTypeControl from '@/features/courses/forms/CourseTypeControl';
-import CourseFacts from '@/features/sharing/CourseFacts';
 
 import { useImportMessages } from './useImportMessages';
 

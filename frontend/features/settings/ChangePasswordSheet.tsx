@@ -5,16 +5,16 @@ import Button from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
 import Notice from '@/components/Notice';
 import PasswordField from '@/components/PasswordField';
+import RequestErrorNotice from '@/components/RequestErrorNotice';
 import Sheet from '@/components/Sheet';
+import { useRequestForm } from '@/components/useRequestForm';
 import { useToast } from '@/components/useToast';
 import {
   createCurrentPasswordSchema,
   createNewPasswordSchema,
 } from '@/features/auth/credentialSchemas';
 import NewPasswordField from '@/features/auth/NewPasswordField';
-import RequestErrorNotice from '@/features/auth/RequestErrorNotice';
 import { useSessionActions } from '@/features/auth/session/hooks';
-import { useRequestForm } from '@/features/auth/useRequestForm';
 
 type Props = { onClose: () => void };
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '@/components/ConfirmDialog';
 import { getFieldProps } from '@/components/getFieldProps';
 import PasswordField from '@/components/PasswordField';
+import RequestErrorNotice from '@/components/RequestErrorNotice';
+import { useRequestForm } from '@/components/useRequestForm';
 import { createCurrentPasswordSchema } from '@/features/auth/credentialSchemas';
-import RequestErrorNotice from '@/features/auth/RequestErrorNotice';
 import { useSessionActions } from '@/features/auth/session/hooks';
-import { useRequestForm } from '@/features/auth/useRequestForm';
 
 type Props = { onClose: () => void };
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from '@/components/ConfirmDialog';
-import RequestErrorNotice from '@/features/auth/RequestErrorNotice';
+import RequestErrorNotice from '@/components/RequestErrorNotice';
 import { useSessionActions } from '@/features/auth/session/hooks';
 import { useUnsyncedCourseCount } from '@/features/courses/store/hooks';
 

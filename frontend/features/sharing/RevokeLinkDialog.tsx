@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import ConfirmDialog from '@/components/ConfirmDialog';
-import RequestErrorNotice from '@/features/auth/RequestErrorNotice';
+import RequestErrorNotice from '@/components/RequestErrorNotice';
 
 import { useShareLinkMutations } from './shareLinkQueries';
 

@@ -5,7 +5,7 @@ import type { Schemas } from '@/api/types';
 import Button from '@/components/Button';
 import CourseThumbnail from '@/components/course-map/CourseThumbnail';
 import Notice from '@/components/Notice';
-import RequestErrorNotice from '@/features/auth/RequestErrorNotice';
+import RequestErrorNotice from '@/components/RequestErrorNotice';
 import type { CourseRecord } from '@/features/courses/store/courseRecord';
 import { useSyncStatus } from '@/features/sync/hooks';
 

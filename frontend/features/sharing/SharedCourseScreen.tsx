@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import LoadingState from '@/components/LoadingState';
 import MessageScreen from '@/components/MessageScreen';
 import Screen from '@/components/Screen';
+import { useErrorMessage } from '@/components/useErrorMessage';
 import type { ScreenProps } from '@/config/routes';
 import { resolveSetNo } from '@/domain/numbering/numberSets';
 import BuildView from '@/features/build/BuildView';
-import { useErrorMessage } from '@/features/sync/useErrorMessage';
 
 import SharedCourseOverview from './shared-course/SharedCourseOverview';
 import { useSharedCourse } from './shared-course/useSharedCourse';

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import Button from '@/components/Button';
 import Notice from '@/components/Notice';
 import { SPACING } from '@/constants/theme';
-import { useManualSync } from '@/features/courses/list/useManualSync';
 import type { CourseRecord } from '@/features/courses/store/courseRecord';
 import { useSyncStatus } from '@/features/sync/hooks';
+import { useManualSync } from '@/features/sync/useManualSync';
 
 type Props = { record: CourseRecord };
 

@@ -5,7 +5,7 @@ import { useToast } from '@/components/useToast';
 import { useServices } from '@/context/ServicesContext';
 import type { Course } from '@/domain/course/types';
 import { serializeCourseFile } from '@/domain/import/course-file/serializeCourseFile';
-import { createSafeFileName } from '@/features/export/createSafeFileName';
+import { createSafeFileName } from '@/domain/text/createSafeFileName';
 
 type CourseFile = { baseName: string; courses: Course[] };
 type CourseFileExport = {

@@ -8,6 +8,7 @@ import MessageScreen from '@/components/MessageScreen';
 import Notice from '@/components/Notice';
 import Screen from '@/components/Screen';
 import ScreenHeader from '@/components/ScreenHeader';
+import { useErrorMessage } from '@/components/useErrorMessage';
 import { useGoBack } from '@/components/useGoBack';
 import { useToast } from '@/components/useToast';
 import type { ScreenProps } from '@/config/routes';
@@ -18,7 +19,6 @@ import { useCourseRecord, useCourseStore } from '@/features/courses/store/hooks'
 
 import ConflictComparison from './conflict/ConflictComparison';
 import { resolveConflict, type ConflictChoice } from './engine/resolveConflict';
-import { useErrorMessage } from './useErrorMessage';
 
 const CHOICES: ConflictChoice[] = ['mine', 'server'];
 

@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 
 import { ApiError } from '@/api/ApiError';
 import type Notice from '@/components/Notice';
+import { useErrorMessage } from '@/components/useErrorMessage';
 import { useCourseRecords, useCourseStore } from '@/features/courses/store/hooks';
 
 import { useSyncActions, useSyncStatus } from './hooks';
-import { useErrorMessage } from './useErrorMessage';
 
 /** A smaller upload ends before a notice could be read. */
 const MIN_REPORTED_UPLOAD_COUNT = 20;

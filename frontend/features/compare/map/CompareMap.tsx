@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import ObstacleLayer from '@/components/course-map/layers/ObstacleLayer';
+import MeasuringMap from '@/components/measuring/MeasuringMap';
 import type { Projection } from '@/domain/camera/projection';
 import { getLatestObstacle } from '@/domain/compare/obstaclePairing';
 import { areRingSizesEqual, getEnclosingRingSize } from '@/domain/compare/ringSizes';
 import type { WorkArea } from '@/domain/compare/splitStepsByArea';
 import type { Course, Point } from '@/domain/course/types';
 import { findObstaclesNearPoint } from '@/domain/obstacles/findObstaclesNearPoint';
-import CrewMap from '@/features/build/CrewMap';
 
 import ChangeMarker, { MARKER_RADIUS } from './ChangeMarker';
 import type { Marker } from './changeMarkers';
@@ -98,7 +98,7 @@ export default function CompareMap({
   }
 
   return (
-    <CrewMap
+    <MeasuringMap
       course={targetCourse}
       fitSize={getEnclosingRingSize(sourceCourse, targetCourse)}
       setNo={null}

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
+import CoordinateHeader from '@/components/position-list/CoordinateHeader';
+import EmptyList from '@/components/position-list/EmptyList';
+import SelectionList from '@/components/position-list/SelectionList';
+import TickProgress from '@/components/ticks/TickProgress';
 import { SPACING } from '@/constants/theme';
 import { getPairingKey } from '@/domain/compare/obstaclePairing';
 import type { ChangeoverStep } from '@/domain/compare/planChangeover';
 import type { WorkArea } from '@/domain/compare/splitStepsByArea';
-import CoordinateHeader from '@/features/build/list/CoordinateHeader';
-import EmptyList from '@/features/build/list/EmptyList';
-import SelectionList from '@/features/build/list/SelectionList';
-import { useMeasuring } from '@/features/build/measuring/useMeasuring';
-import TickProgress from '@/features/build/ticks/TickProgress';
 
 import { formatPlanText } from './formatPlanText';
 import PersonCountControl from './PersonCountControl';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMeasuring } from '@/components/measuring/useMeasuring';
+import PositionRow from '@/components/position-list/PositionRow';
+import TickCheckbox from '@/components/ticks/TickCheckbox';
+import type { Ticks } from '@/components/ticks/useTicks';
 import { getLatestObstacle, getPairingKey } from '@/domain/compare/obstaclePairing';
 import type { ChangeoverStep } from '@/domain/compare/planChangeover';
-import PositionRow from '@/features/build/list/PositionRow';
-import { useMeasuring } from '@/features/build/measuring/useMeasuring';
-import TickCheckbox from '@/features/build/ticks/TickCheckbox';
-import type { Ticks } from '@/features/build/ticks/useTicks';
 
 import { getSymbolColor, STEP_SYMBOLS } from '../changeStyles';
 import { describeOperations, describeStep } from './describeStep';

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import type { MeasuringFormatters } from '@/components/measuring/createMeasuringFormatters';
 import { getLatestObstacle } from '@/domain/compare/obstaclePairing';
 import type { ChangeoverStep } from '@/domain/compare/planChangeover';
-import type { MeasuringFormatters } from '@/features/build/measuring/createMeasuringFormatters';
 
 /** ["Move 3.2 m", "Bend", "Turn 45° clockwise"]: everything that `step` needs, its action first. */
 export function describeOperations(

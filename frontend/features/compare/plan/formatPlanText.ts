@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
+import type { MeasuringFormatters } from '@/components/measuring/createMeasuringFormatters';
 import { getPairingKey } from '@/domain/compare/obstaclePairing';
 import type { ChangeoverStep } from '@/domain/compare/planChangeover';
 import type { WorkArea } from '@/domain/compare/splitStepsByArea';
-import type { MeasuringFormatters } from '@/features/build/measuring/createMeasuringFormatters';
 
 import { describeStep } from './describeStep';
 

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { useTicks, type Ticks } from '@/components/ticks/useTicks';
 import { useStoredValue } from '@/context/useStoredValue';
 import { getPairingKey } from '@/domain/compare/obstaclePairing';
 import { planChangeover, type ChangeoverPlan } from '@/domain/compare/planChangeover';
@@ -7,7 +8,6 @@ import { getEnclosingRingSize } from '@/domain/compare/ringSizes';
 import { splitStepsByArea, type WorkArea } from '@/domain/compare/splitStepsByArea';
 import type { Course } from '@/domain/course/types';
 import { useCurrentUser } from '@/features/auth/session/hooks';
-import { useTicks, type Ticks } from '@/features/build/ticks/useTicks';
 
 export type Changeover = {
   plan: ChangeoverPlan;

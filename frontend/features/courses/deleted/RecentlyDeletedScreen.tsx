@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import Card from '@/components/Card';
+import CourseSummary from '@/components/course/CourseSummary';
 import EmptyState from '@/components/EmptyState';
 import Screen from '@/components/Screen';
 import ScreenHeader from '@/components/ScreenHeader';
@@ -14,7 +15,6 @@ import { SIZES, SPACING } from '@/constants/theme';
 import type { Course } from '@/domain/course/types';
 import { compareSortKeys } from '@/domain/text/sortKey';
 
-import CourseSummary from '../CourseSummary';
 import { useCourseActions, useCourseRecords } from '../store/hooks';
 
 export default function RecentlyDeletedScreen({

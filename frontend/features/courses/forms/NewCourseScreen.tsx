@@ -7,6 +7,7 @@ import { object } from 'yup';
 import Button from '@/components/Button';
 import Chip from '@/components/Chip';
 import ChipGroup from '@/components/ChipGroup';
+import CourseTypeControl from '@/components/course/CourseTypeControl';
 import FormScrollView from '@/components/FormScrollView';
 import { getFieldProps } from '@/components/getFieldProps';
 import Screen from '@/components/Screen';
@@ -25,7 +26,6 @@ import { useCurrentUser } from '@/features/auth/session/hooks';
 
 import { useCourseActions } from '../store/hooks';
 import { createTitleSchema } from './courseSchemas';
-import CourseTypeControl from './CourseTypeControl';
 import RingPreview from './RingPreview';
 import RingSizeFields from './RingSizeFields';
 import { findRingSizeErrors, parseRingSize, type RingSizeValues } from './ringSizeValues';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '@/components/Button';
+import CourseTypeControl from '@/components/course/CourseTypeControl';
 import FieldMessage from '@/components/FieldMessage';
 import FormColumns from '@/components/FormColumns';
 import FormScrollView from '@/components/FormScrollView';
@@ -20,7 +21,6 @@ import type { Course } from '@/domain/course/types';
 import { listFacetValues } from '@/domain/library/listFacetValues';
 
 import { useCourseRecords } from '../store/hooks';
-import CourseTypeControl from './CourseTypeControl';
 import EventDateField from './EventDateField';
 import HeightField from './HeightField';
 import LabelsField from './LabelsField';

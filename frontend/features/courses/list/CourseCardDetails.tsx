@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
 import Badge from '@/components/Badge';
+import { describeCourseClass } from '@/components/course/describeCourseClass';
 import { useFormatters } from '@/components/useFormatters';
 import { SPACING } from '@/constants/theme';
 import SyncBadge from '@/features/sync/SyncBadge';
 
-import { describeCourseClass } from '../describeCourseClass';
 import type { CourseRecord } from '../store/courseRecord';
 import { selectVisibleLabels } from './selectVisibleLabels';
 

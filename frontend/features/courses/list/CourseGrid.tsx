@@ -7,12 +7,12 @@ import EmptyState from '@/components/EmptyState';
 import ScreenFlashList from '@/components/ScreenFlashList';
 import { SPACING } from '@/constants/theme';
 import type { Course } from '@/domain/course/types';
+import { useManualSync } from '@/features/sync/useManualSync';
 
 import type { CourseRecord } from '../store/courseRecord';
 import CourseCard, { CARD_MARGIN } from './CourseCard';
 import type { CourseQuery } from './useCourseQuery';
 import { useListLayout } from './useListLayout';
-import { useManualSync } from './useManualSync';
 
 const FLOATING_ACTIONS_CLEARANCE = 88;
 

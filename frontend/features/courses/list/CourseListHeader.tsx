@@ -11,10 +11,10 @@ import { useLayout } from '@/components/useLayout';
 import { usePageTitle } from '@/components/usePageTitle';
 import { MAX_FONT_SCALE, SIZES, SPACING } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
+import { useManualSync } from '@/features/sync/useManualSync';
 
 import HeaderAction from './HeaderAction';
 import { useListLayout } from './useListLayout';
-import { useManualSync } from './useManualSync';
 
 type Props = { canCompare: boolean; isComparing: boolean; onToggleCompare: () => void };
 

@@ -9,9 +9,9 @@ import LoadingState from '@/components/LoadingState';
 import { useLayout } from '@/components/useLayout';
 import { SPACING } from '@/constants/theme';
 import { useSyncStatus } from '@/features/sync/hooks';
+import { useManualSync } from '@/features/sync/useManualSync';
 
 import ExampleCourses from './ExampleCourses';
-import { useManualSync } from './useManualSync';
 
 export default function EmptyLibrary(): ReactElement {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Chip from '@/components/Chip';
 import ChipGroup from '@/components/ChipGroup';
+import { describeGrade } from '@/components/course/describeCourseClass';
 import Sheet from '@/components/Sheet';
 import { useFormatters } from '@/components/useFormatters';
 import { toggleItem } from '@/domain/arrays/toggleItem';
@@ -12,8 +13,6 @@ import type { Course, CourseType } from '@/domain/course/types';
 import type { Facet } from '@/domain/library/courseIndex';
 import { listFacetValues } from '@/domain/library/listFacetValues';
 import { useCurrentUser } from '@/features/auth/session/hooks';
-
-import { describeGrade } from '../describeCourseClass';
 
 type Props = {
   facet: Facet;

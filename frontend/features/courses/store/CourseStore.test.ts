@@ -4,9 +4,9 @@ import { createInMemoryStorage } from '@/dev/createInMemoryStorage';
 import { createCourseFixture, createFixtureId } from '@/dev/testing/courseFixtures';
 import type { Course } from '@/domain/course/types';
 import type { KeyValueStorage } from '@/platform/services';
+import { StorageWriteError } from '@/platform/StorageWriteError';
 
 import { CourseStore } from './CourseStore';
-import { StorageWriteError } from './StorageWriteError';
 
 const COURSE = createCourseFixture();
 const COURSE_KEY = `course/${COURSE.id}`;

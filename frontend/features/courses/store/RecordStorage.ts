@@ -1,9 +1,9 @@
 import { splitIntoBatches } from '@/domain/arrays/splitIntoBatches';
 import type { KeyValueStorage } from '@/platform/services';
+import { StorageWriteError } from '@/platform/StorageWriteError';
 
 import type { CourseRecord } from './courseRecord';
 import { parseRecord, serializeRecord } from './recordFormat';
-import { StorageWriteError } from './StorageWriteError';
 
 const RECORD_PREFIX = 'course/';
 const ARCHIVE_PREFIX = 'unreadable/';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import { MAP_COLORS } from '@/constants/theme';
 import type { Course } from '@/domain/course/types';
-import { useMeasuring } from '@/features/build/measuring/useMeasuring';
 
 import type { ExportOptions } from '../exportOptions';
 import CrewMap from './CrewMap';

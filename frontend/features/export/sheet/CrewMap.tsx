@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import CourseMap from '@/components/course-map/CourseMap';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import { countEquipment } from '@/domain/build/checklist';
 import type { ViewSize } from '@/domain/camera/projection';
 import type { Course } from '@/domain/course/types';
-import { useMeasuring } from '@/features/build/measuring/useMeasuring';
+import { hideDirectionOfTravel } from '@/domain/obstacles/hideDirectionOfTravel';
 
-import { hideDirectionOfTravel } from './hideDirectionOfTravel';
 import SheetLegend from './SheetLegend';
 import SheetText from './SheetText';
 

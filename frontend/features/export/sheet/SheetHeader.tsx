@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeCourseClass } from '@/components/course/describeCourseClass';
 import { useFormatters } from '@/components/useFormatters';
 import { COLORS } from '@/constants/theme';
 import type { Course } from '@/domain/course/types';
-import { describeCourseClass } from '@/features/courses/describeCourseClass';
 
 import SheetText from './SheetText';
 

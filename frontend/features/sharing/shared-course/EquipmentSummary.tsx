@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@/components/AppText';
 import Card from '@/components/Card';
 import ObstacleIcon from '@/components/course-map/ObstacleIcon';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import Section from '@/components/Section';
 import { SPACING } from '@/constants/theme';
 import { countEquipment } from '@/domain/build/checklist';
 import type { Obstacle } from '@/domain/course/types';
-import { useMeasuring } from '@/features/build/measuring/useMeasuring';
 
 type Props = { obstacles: Obstacle[] };
 

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '@/components/Button';
+import { useErrorMessage } from '@/components/useErrorMessage';
 import { useToast } from '@/components/useToast';
 import { useServices } from '@/context/ServicesContext';
 import { duplicateCourse } from '@/domain/course/duplicateCourse';
 import type { Course } from '@/domain/course/types';
 import { useSession } from '@/features/auth/session/hooks';
 import { useCourseActions } from '@/features/courses/store/hooks';
-import { useErrorMessage } from '@/features/sync/useErrorMessage';
 
 type Props = { token: string; course: Course };
 

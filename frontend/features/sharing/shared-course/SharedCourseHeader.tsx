@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeCourseClass } from '@/components/course/describeCourseClass';
 import IconButton from '@/components/IconButton';
 import ColliePortrait from '@/components/illustrations/ColliePortrait';
 import ScreenHeader from '@/components/ScreenHeader';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useSession } from '@/features/auth/session/hooks';
-import { describeCourseClass } from '@/features/courses/describeCourseClass';
 import LanguageSheet from '@/features/settings/LanguageSheet';
 
 import type { SharedCourse } from './loadSharedCourse';

@@ -6,13 +6,13 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import Card from '@/components/Card';
 import ZoomableCourseMap from '@/components/course-map/ZoomableCourseMap';
+import CourseFacts from '@/components/course/CourseFacts';
+import MapPanelScreen from '@/components/MapPanelScreen';
+import MeasuringProvider from '@/components/measuring/MeasuringProvider';
 import Notice from '@/components/Notice';
 import { SPACING } from '@/constants/theme';
 import { ALL_PATHS_VISIBLE } from '@/domain/course/pathKinds';
 import { listSetNumbers, resolveSetNo } from '@/domain/numbering/numberSets';
-import MapPanelScreen from '@/features/build/MapPanelScreen';
-import MeasuringProvider from '@/features/build/measuring/MeasuringProvider';
-import CourseFacts from '@/features/sharing/CourseFacts';
 
 import EquipmentSummary from './EquipmentSummary';
 import type { SharedCourse } from './loadSharedCourse';

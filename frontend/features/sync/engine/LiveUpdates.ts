@@ -1,8 +1,7 @@
 import type { AuthorizedClient } from '@/api/AuthorizedClient';
+import { calculateRetryDelayMs } from '@/api/calculateRetryDelayMs';
 import type { Schemas } from '@/api/types';
 import type { ServerConnection, Socket } from '@/platform/services';
-
-import { calculateRetryDelayMs } from './calculateRetryDelayMs';
 
 const INVALID_TOKEN_CLOSE_CODE = 4401;
 /** The server pings every 25 s. A connection that lost its signal reports no close event. */

@@ -1,4 +1,4 @@
-import { calculateRetryDelayMs } from './calculateRetryDelayMs';
+import { calculateRetryDelayMs } from '@/api/calculateRetryDelayMs';
 
 const EDIT_DEBOUNCE_MS = 1_000;
 

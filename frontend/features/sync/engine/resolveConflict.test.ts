@@ -1,6 +1,6 @@
 import { SYNCED_COURSE, SyncFixture } from '@/dev/testing/SyncFixture';
 import type { Course } from '@/domain/course/types';
-import { StorageWriteError } from '@/features/courses/store/StorageWriteError';
+import { StorageWriteError } from '@/platform/StorageWriteError';
 
 import { resolveConflict, type ConflictChoice } from './resolveConflict';
 

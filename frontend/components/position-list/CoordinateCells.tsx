@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import { MAX_FONT_SCALE } from '@/constants/theme';
 import type { Point } from '@/domain/course/types';
 
-import { useMeasuring } from '../measuring/useMeasuring';
 import { useCoordinateColumnWidth } from './useCoordinateColumnWidth';
 
 type Props = { point: Point; isLarge?: boolean };

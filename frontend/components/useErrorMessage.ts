@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ApiError, type ApiErrorCode } from '@/api/ApiError';
-import { StorageWriteError } from '@/features/courses/store/StorageWriteError';
+import { StorageWriteError } from '@/platform/StorageWriteError';
 
 const MESSAGE_KEYS = {
   unreachable: 'errors.unreachable',

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
+import type { LabeledPoint } from '@/components/measuring/createMeasuringFormatters';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import { SPACING } from '@/constants/theme';
 
-import type { LabeledPoint } from '../measuring/createMeasuringFormatters';
-import { useMeasuring } from '../measuring/useMeasuring';
 import CoordinateCells from './CoordinateCells';
 
 /** A position, or a `length` in metres. */

@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/useToast';
-import { useSyncActions } from '@/features/sync/hooks';
+
+import { useSyncActions } from './hooks';
 
 /** A sync that the user asks for. Unlike a background sync, it reports its outcome. */
 export function useManualSync(): { startSync: () => void; isSyncing: boolean } {

@@ -2,11 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getMapMargins } from '@/components/course-map/mapLayout';
-import Screen from '@/components/Screen';
-import { useLayout } from '@/components/useLayout';
 import { COLORS, SIZES, SPACING } from '@/constants/theme';
 import type { RingSize } from '@/domain/course/types';
 import { clamp } from '@/domain/geometry/clamp';
+
+import Screen from './Screen';
+import { useLayout } from './useLayout';
 
 const MAX_MAP_HEIGHT_RATIO = { phone: 0.33, tablet: 0.42 };
 const SIDE_PANEL_WIDTH = { ratio: 0.36, min: 360, max: 460 };

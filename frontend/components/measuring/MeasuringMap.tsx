@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import ZoomableCourseMap from '@/components/course-map/ZoomableCourseMap';
 import { useLayout } from '@/components/useLayout';
 
-import { useMeasuring } from './measuring/useMeasuring';
+import { useMeasuring } from './useMeasuring';
 
 const NO_PATHS = { dog: false, handler: false, judge: false };
 const TABLET_SYMBOL_SCALE = 1.25;
@@ -11,7 +11,7 @@ const TABLET_SYMBOL_SCALE = 1.25;
 type Props = Omit<ComponentProps<typeof ZoomableCourseMap>, 'rulerOrigin' | 'visiblePaths'>;
 
 /** A map without paths, whose grid and rulers follow the crew's origin and units. */
-export default function CrewMap({ course, ...mapProps }: Props): ReactElement {
+export default function MeasuringMap({ course, ...mapProps }: Props): ReactElement {
   const { origin, units } = useMeasuring();
   const { isTablet } = useLayout();
   return (

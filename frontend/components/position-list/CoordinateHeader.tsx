@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import AppText from '@/components/AppText';
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import PressableSurface from '@/components/PressableSurface';
 import { MAX_FONT_SCALE, RADII, SIZES, SPACING } from '@/constants/theme';
 
-import { useMeasuring } from '../measuring/useMeasuring';
 import { useCoordinateColumnWidth } from './useCoordinateColumnWidth';
 
 /** Names the origin and the coordinate columns of the rows below. Pressing it changes them. */

@@ -1,4 +1,4 @@
-import { cleanText } from '@/domain/text/cleanText';
+import { cleanText } from './cleanText';
 
 const FALLBACK_BASE_NAME = 'Pawcours';
 

@@ -1,9 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useMeasuring } from '@/components/measuring/useMeasuring';
 import { MAX_FONT_SCALE } from '@/constants/theme';
 import type { Units } from '@/domain/course/types';
-
-import { useMeasuring } from '../measuring/useMeasuring';
 
 /** Fits "60.0" and "197.0" in the large digits, with a gap before them. */
 const COLUMN_WIDTHS: Record<Units, number> = { m: 70, ft: 78 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import Notice from '@/components/Notice';
-import { useErrorMessage } from '@/features/sync/useErrorMessage';
+import Notice from './Notice';
+import { useErrorMessage } from './useErrorMessage';
 
 type Props = { error: Error | null };
 

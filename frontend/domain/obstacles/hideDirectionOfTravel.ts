@@ -1,5 +1,6 @@
 import type { Obstacle } from '@/domain/course/types';
-import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
+
+import { OBSTACLE_SPECS } from './obstacleSpecs';
 
 /** Returns the same shape with a rotation that does not reveal which way the dog takes it. */
 export function hideDirectionOfTravel(obstacle: Obstacle): Obstacle {
