@@ -62,12 +62,12 @@ def create_client(settings, mailer):
     """Create a client of another application instance that uses the same database."""
     with ExitStack() as stack:
 
-        def create(address="testclient", job_queue=None, **overrides):
+        def create_test_client(address="testclient", job_queue=None, **overrides):
             job_queue = job_queue or InProcessJobQueue(settings, mailer)
             app = create_app(settings.model_copy(update=overrides), job_queue)
             return stack.enter_context(TestClient(app, client=(address, 50000)))
 
-        yield create
+        yield create_test_client
 
 
 @pytest.fixture

@@ -102,7 +102,7 @@ def test_generated_request_gets_a_declared_response(device, method, path):
     )
     def check_request(url, query, body):
         headers = {"Content-Type": "application/json"}
-        response = device.send(method, url, params=query, content=body, headers=headers)
+        response = device.send_request(method, url, params=query, content=body, headers=headers)
         assert_declared_response(operation, response)
 
     check_request()

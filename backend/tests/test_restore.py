@@ -20,21 +20,21 @@ USER_COLUMN_BY_TABLE = {
 def create_backup(database, database_url, device, course):
     """Return a function that copies the user's rows and returns a function that restores them."""
 
-    def restore():
+    def restore_rows():
         database.execute("DELETE FROM users WHERE id = %s", [device.user_id])
         for table in USER_COLUMN_BY_TABLE:
             database.execute(f"INSERT INTO {table} SELECT * FROM backup_{table}")
         asyncio.run(finish_restore(database_url))
 
-    def create():
+    def copy_rows():
         for table, column in USER_COLUMN_BY_TABLE.items():
             database.execute(
                 f"CREATE TEMP TABLE backup_{table} AS SELECT * FROM {table} WHERE {column} = %s",
                 [device.user_id],
             )
-        return restore
+        return restore_rows
 
-    return create
+    return copy_rows
 
 
 def log_in_again(device):
@@ -107,5 +107,5 @@ def test_device_signed_out_after_the_backup_stays_signed_out(device, second_devi
 
     restore_backup()
 
-    assert device.send("GET", "/courses").status_code == 401
+    assert device.send_request("GET", "/courses").status_code == 401
     assert device.refresh_access_token().status_code == 401

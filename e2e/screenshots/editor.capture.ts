@@ -22,7 +22,7 @@ test('modes', async ({ app, page, openLibrary }) => {
 test('numbers and checks', async ({ app, page, openLibrary }) => {
   await openLibrary([COURSE]);
   await page.getByText(COURSE.title).click();
-  await app.captureModal('editor-set-options', 'editor.sets.name');
+  await app.captureModal('editor-set-options', 'common.setName');
   await app.captureModal('editor-course-time', 'editor.header.pathLengthAndTime');
   await app.captureModal('editor-checks-passed', 'checks.chip.passedLabel');
   await app.captureModal('editor-checks-rules', 'checks.chip.passedLabel', 'checks.tabs.rules');

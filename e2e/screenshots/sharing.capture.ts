@@ -13,7 +13,7 @@ const SHARES = [
 test('share sheet', async ({ app, openLibrary }) => {
   await openLibrary([COURSE]);
   await app.pressControl('courses.actions.open');
-  await app.pressControl('courses.actions.share');
+  await app.pressControl('common.share');
   await app.captureState('sharing-no-link', 'sharing.link.create');
   await app.pressControl('sharing.link.create');
   await app.captureState('sharing-link', 'sharing.revoke.open');
@@ -28,7 +28,7 @@ test('public page', async ({ app, page, account }) => {
     const response = await requestApi('PUT', `/courses/${course.id}/shares/${kind}`, { account });
     const { token } = await response.json();
     await page.goto(`/s/${token}`);
-    await app.captureState(`sharing-page-${stateName}`, 'sharing.page.build');
+    await app.captureState(`sharing-page-${stateName}`, 'courses.actions.build');
   }
 
   await requestApi('DELETE', `/courses/${COURSE.id}/shares/crew`, { account });

@@ -22,7 +22,7 @@ test('offline edit and conflict', async ({ app, page, context, account, openLibr
   await app.pressControl('editor.sets.add');
   await app.pressControl('common.back');
   await app.captureState('sync-offline', 'sync.states.pending');
-  await app.captureModal('sync-offline-share', 'courses.actions.open', 'courses.actions.share');
+  await app.captureModal('sync-offline-share', 'courses.actions.open', 'common.share');
   await app.pressControl('settings.title');
   await app.captureModal('sync-offline-sign-out', 'settings.signOut.action');
   await app.pressControl('common.back');
@@ -33,7 +33,7 @@ test('offline edit and conflict', async ({ app, page, context, account, openLibr
   await app.captureState('sync-conflict-list', 'sync.notices.conflicts_one');
   await page.goto(`/course/${COURSE.id}`);
   await app.captureState('sync-conflict-editor', 'editor.notices.conflict');
-  await app.pressControl('editor.notices.resolve');
+  await app.pressControl('sync.notices.resolve');
   await app.captureState('sync-conflict', 'sync.conflict.title');
   await page.goto(`/course/${NESTED_COURSE.id}/conflict`);
   await app.captureState('sync-conflict-resolved', 'sync.conflict.resolvedTitle');

@@ -9,7 +9,7 @@ import { usePageTitle } from './usePageTitle';
 type Action = { label: string; onPress: () => void };
 type Props = { title: string; message: string; action: Action; secondaryAction?: Action };
 
-/** A whole screen that says why something cannot be shown, and offers a way on. */
+/** A whole screen that says why something cannot be shown, with an action that leaves it. */
 export default function MessageScreen({
   title,
   message,

@@ -24,7 +24,7 @@ type Props = {
   style: StyleProp<ViewStyle>;
 };
 
-/** The backdrop and keyboard handling shared by `Sheet` and `Dialog`. */
+/** The native modal of a `Dialog`, with its backdrop and keyboard handling. */
 export default function ModalFrame({ title, onClose, children, style }: Props): ReactElement {
   const insets = useSafeAreaInsets();
 

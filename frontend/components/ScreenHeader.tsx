@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 
-import AppText from './AppText';
+import HeaderTitles from './HeaderTitles';
 import IconButton from './IconButton';
 import { useGoBack } from './useGoBack';
 import { useHasRoomForBars } from './useHasRoomForBars';
@@ -37,26 +37,7 @@ export default function ScreenHeader({
       {onBack !== null && (
         <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? goBack} />
       )}
-      <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}
-          >
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
+      <HeaderTitles title={title} subtitle={subtitle} />
       {children}
     </View>
   );
@@ -71,5 +52,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
   },
-  titles: { flex: 1 },
 });

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
 import AppText from './AppText';
 
-type Props = { title: string; children: ReactNode; style?: StyleProp<ViewStyle> };
+type Props = { title: string; children: ReactNode };
 
-export default function Section({ title, children, style }: Props): ReactElement {
+export default function Section({ title, children }: Props): ReactElement {
   return (
-    <View style={[styles.section, style]}>
+    <View style={styles.section}>
       <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADII, SIZES } from '@/constants/theme';
 
@@ -17,7 +17,6 @@ type Props = {
   step?: number;
   /** Shown instead of the bare `value`, for example with its unit. */
   valueText?: string;
-  style?: StyleProp<ViewStyle>;
 };
 
 export default function Stepper({
@@ -28,11 +27,10 @@ export default function Stepper({
   onChange,
   step = 1,
   valueText,
-  style,
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={style}>
+    <View>
       <FieldLabel>{label}</FieldLabel>
       <View style={styles.track}>
         <IconButton

@@ -1,6 +1,6 @@
 const DEVELOPMENT_API_PORT = 8000;
 
-export type BuildSettings = { isDevelopment: boolean; apiUrl: string | undefined };
+type BuildSettings = { isDevelopment: boolean; apiUrl: string | undefined };
 
 export function getBuildSettings(): BuildSettings {
   return { isDevelopment: __DEV__, apiUrl: process.env.EXPO_PUBLIC_API_URL };

@@ -11,7 +11,7 @@ def build_security_headers(settings: SiteSettings) -> dict[str, str]:
         "script-src 'self'",
         # react-native-web inserts its styles at run time.
         "style-src 'self' 'unsafe-inline'",
-        # The PNG export draws an SVG image that embeds its font.
+        # The PNG export and printing load images that the page generates.
         "img-src 'self' data: blob:",
         "font-src 'self' data:",
         # Older Safari versions do not match a WebSocket against 'self'.

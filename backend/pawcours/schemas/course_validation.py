@@ -32,7 +32,9 @@ def validate_obstacles(obstacles: list[Obstacle], width: float, length: float) -
 
 
 def validate_number_sets(number_sets: list[NumberSet], obstacles: list[Obstacle]) -> None:
-    numberable_ids = {item.id for item in obstacles if item.kind not in UNNUMBERED_KINDS}
+    numberable_ids = {
+        obstacle.id for obstacle in obstacles if obstacle.kind not in UNNUMBERED_KINDS
+    }
     set_numbers: set[int] = set()
     for set_index, number_set in enumerate(number_sets):
         field = f"numberSets.{set_index}"

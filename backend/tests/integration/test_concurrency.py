@@ -78,10 +78,10 @@ def test_link_created_during_a_deletion_does_not_survive(device, writers, execut
         shares_path = f"/courses/{course['id']}/shares"
 
         deletion = executor.submit(writers[0].put_course, course, deletedAt=DELETED_AT)
-        writers[1].send("PUT", f"{shares_path}/full")
+        writers[1].send_request("PUT", f"{shares_path}/full")
         deletion.result()
 
-        assert device.send("GET", shares_path).json() == []
+        assert device.send_request("GET", shares_path).json() == []
 
 
 def test_racing_registrations_create_one_account(writers, executor):

@@ -20,19 +20,19 @@ SELECT_BLOCKED_LOCKS = (
 
 @pytest.fixture
 def run_during(database, device):
-    def run(statement, operation):
+    def run_operation(statement, operation):
         with ThreadPoolExecutor(1) as executor, database.transaction():
             database.execute(statement, [device.user_id])
             future = executor.submit(operation)
             wait_until(lambda: future.done() or database.execute(SELECT_BLOCKED_LOCKS).fetchone())
         return future.result()
 
-    return run
+    return run_operation
 
 
 def test_preference_update_is_refused(run_during, device):
     response = run_during(
-        DELETE_ACCOUNT, lambda: device.send("PATCH", "/account", json={"units": "ft"})
+        DELETE_ACCOUNT, lambda: device.send_request("PATCH", "/account", json={"units": "ft"})
     )
 
     assert get_error(response) == (401, "invalid_token")
@@ -54,7 +54,7 @@ def test_thumbnail_upload_is_refused(run_during, device, course):
 def test_link_creation_is_refused(run_during, device, course, statement):
     path = f"/courses/{course['id']}/shares/full"
 
-    response = run_during(statement, lambda: device.send("PUT", path))
+    response = run_during(statement, lambda: device.send_request("PUT", path))
 
     assert get_error(response) == (404, "course_not_found")
 

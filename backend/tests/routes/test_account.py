@@ -14,9 +14,9 @@ def list_tables_containing(database, text):
 
 
 def test_update_changes_only_the_sent_preference(device):
-    device.send("PATCH", "/account", json={"language": "nl"})
+    device.send_request("PATCH", "/account", json={"language": "nl"})
 
-    user = device.send("GET", "/account").json()
+    user = device.send_request("GET", "/account").json()
     assert (user["units"], user["language"]) == ("m", "nl")
 
 
@@ -34,14 +34,14 @@ def test_password_change_requires_the_current_password(device):
 def test_password_change_keeps_this_device_signed_in(device):
     device.change_password()
 
-    assert device.send("GET", "/account").status_code == 200
+    assert device.send_request("GET", "/account").status_code == 200
     assert device.refresh_access_token().status_code == 200
 
 
 def test_password_change_signs_out_other_devices_at_once(device, second_device):
     device.change_password()
 
-    assert second_device.send("GET", "/courses").status_code == 401
+    assert second_device.send_request("GET", "/courses").status_code == 401
     assert second_device.refresh_access_token().status_code == 401
 
 

@@ -113,7 +113,7 @@ def test_refresh_token_is_stored_hashed(device, database):
 def test_refresh_returns_a_valid_access_token(device):
     device.token = device.refresh_access_token().json()["token"]
 
-    assert device.send("GET", "/account").status_code == 200
+    assert device.send_request("GET", "/account").status_code == 200
 
 
 def test_refresh_token_does_not_rotate(device):
@@ -143,22 +143,22 @@ def test_logout_revokes_both_tokens(client, device):
     client.post("/auth/logout", json={"refreshToken": device.refresh_token})
 
     assert device.refresh_access_token().status_code == 401
-    assert device.send("GET", "/account").status_code == 401
+    assert device.send_request("GET", "/account").status_code == 401
 
 
 def test_logout_keeps_other_devices_signed_in(client, device, second_device):
     client.post("/auth/logout", json={"refreshToken": device.refresh_token})
 
-    assert second_device.send("GET", "/account").status_code == 200
+    assert second_device.send_request("GET", "/account").status_code == 200
 
 
 def test_expired_access_token_is_refused(device):
     device.token = sign_token_again(device.token, exp=1)
 
-    assert get_error(device.send("GET", "/account")) == (401, "invalid_token")
+    assert get_error(device.send_request("GET", "/account")) == (401, "invalid_token")
 
 
 def test_access_token_signed_with_another_key_is_refused(device):
     device.token = sign_token_again(device.token, secret_key="x" * 32)
 
-    assert get_error(device.send("GET", "/account")) == (401, "invalid_token")
+    assert get_error(device.send_request("GET", "/account")) == (401, "invalid_token")

@@ -26,13 +26,13 @@ def build_request_options(method, path, course):
 def read_owner_state(device, course):
     course_path = f"/courses/{course['id']}"
     paths = ["/account", "/courses", f"{course_path}/thumbnail", f"{course_path}/shares"]
-    contents = [device.send("GET", path).raise_for_status().content for path in paths]
+    contents = [device.send_request("GET", path).raise_for_status().content for path in paths]
     return contents, post_login(device.client, device.email).status_code
 
 
 def send_to_course(device, method, path, course):
     url = path.format(courseId=course["id"], kind="full")
-    response = device.send(method, url, **build_request_options(method, path, course))
+    response = device.send_request(method, url, **build_request_options(method, path, course))
     assert response.status_code != 422, "the request must be valid to test authorization"
     return response
 

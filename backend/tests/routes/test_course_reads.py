@@ -55,7 +55,7 @@ def test_page_ends_before_it_exceeds_8_megabytes(device, database):
 
 
 def test_page_is_compressed(device, course):
-    assert device.send("GET", "/courses").headers["Content-Encoding"] == "gzip"
+    assert device.send_request("GET", "/courses").headers["Content-Encoding"] == "gzip"
 
 
 @pytest.mark.parametrize(
@@ -69,6 +69,6 @@ def test_page_is_compressed(device, course):
     ],
 )
 def test_invalid_query_parameter_is_named(device, name, value):
-    response = device.send("GET", "/courses", params={name: value})
+    response = device.send_request("GET", "/courses", params={name: value})
 
     assert (response.status_code, response.json()["field"]) == (422, name)

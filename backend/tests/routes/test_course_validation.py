@@ -10,7 +10,7 @@ ENTRY_NUMBER_2 = {"number": 2, "obstacleId": "a", "position": "entry"}
 
 def put_content(device, course, content):
     headers = {"Content-Type": "application/json"}
-    return device.send("PUT", f"/courses/{course['id']}", content=content, headers=headers)
+    return device.send_request("PUT", f"/courses/{course['id']}", content=content, headers=headers)
 
 
 def put_with_overrides(device, overrides):

@@ -83,7 +83,7 @@ def test_password_change_invalidates_the_token(client, device, reset_token):
 def test_reset_signs_out_every_device(client, device, reset_token):
     confirm_reset(client, reset_token)
 
-    assert device.send("GET", "/account").status_code == 401
+    assert device.send_request("GET", "/account").status_code == 401
     assert device.refresh_access_token().status_code == 401
 
 

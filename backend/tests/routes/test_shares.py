@@ -10,7 +10,7 @@ from tests.support.devices import get_error
 def test_owner_lists_a_link_with_its_public_url(device, course):
     token = device.create_share_token(course, "crew")
 
-    links = device.send("GET", f"/courses/{course['id']}/shares").json()
+    links = device.send_request("GET", f"/courses/{course['id']}/shares").json()
 
     url = f"https://pawcours.example/s/{token}"
     assert links == [{"kind": "crew", "token": token, "url": url, "createdAt": ANY}]
@@ -23,7 +23,7 @@ def test_creating_a_link_twice_returns_the_same_token(device, course):
 def test_deleted_course_cannot_be_shared(device, course):
     device.put_course(course, deletedAt=DELETED_AT)
 
-    response = device.send("PUT", f"/courses/{course['id']}/shares/full")
+    response = device.send_request("PUT", f"/courses/{course['id']}/shares/full")
 
     assert get_error(response) == (404, "course_not_found")
 

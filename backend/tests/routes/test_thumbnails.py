@@ -5,7 +5,7 @@ from tests.support.devices import get_error
 
 
 def get_thumbnail(device, course):
-    return device.send("GET", f"/courses/{course['id']}/thumbnail")
+    return device.send_request("GET", f"/courses/{course['id']}/thumbnail")
 
 
 def test_owner_reads_the_last_uploaded_png(device, course):

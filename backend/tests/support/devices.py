@@ -16,7 +16,7 @@ class Device:
         self.user_id = body["user"]["id"]
         self.email = body["user"]["email"]
 
-    def send(self, method, path, **options):
+    def send_request(self, method, path, **options):
         headers = {"Authorization": f"Bearer {self.token}", **options.pop("headers", {})}
         return self.client.request(method, path, headers=headers, **options)
 
@@ -26,34 +26,36 @@ class Device:
     def put_course(self, course, **overrides):
         """Send course, by default based on its own version."""
         body = {**course, "baseVersion": course.get("version", 0), "revisionId": None, **overrides}
-        return self.send("PUT", f"/courses/{course['id']}", json=body)
+        return self.send_request("PUT", f"/courses/{course['id']}", json=body)
 
     def create_course(self, **overrides):
         return self.put_course(build_course(**overrides), **overrides).raise_for_status().json()
 
     def pull_page(self, **parameters):
-        return self.send("GET", "/courses", params=parameters).raise_for_status().json()
+        return self.send_request("GET", "/courses", params=parameters).raise_for_status().json()
 
     def pull_titles(self, **parameters):
         return [course["title"] for course in self.pull_page(**parameters)["courses"]]
 
     def put_thumbnail(self, course, content):
         path = f"/courses/{course['id']}/thumbnail"
-        return self.send("PUT", path, content=content, headers={"Content-Type": "image/png"})
+        return self.send_request(
+            "PUT", path, content=content, headers={"Content-Type": "image/png"}
+        )
 
     def create_share_token(self, course, kind="full"):
-        response = self.send("PUT", f"/courses/{course['id']}/shares/{kind}")
+        response = self.send_request("PUT", f"/courses/{course['id']}/shares/{kind}")
         return response.raise_for_status().json()["token"]
 
     def revoke_share_link(self, course, kind="full"):
-        self.send("DELETE", f"/courses/{course['id']}/shares/{kind}").raise_for_status()
+        self.send_request("DELETE", f"/courses/{course['id']}/shares/{kind}").raise_for_status()
 
     def change_password(self, current_password=PASSWORD):
         body = {"currentPassword": current_password, "newPassword": "new password"}
-        return self.send("POST", "/account/password", json=body)
+        return self.send_request("POST", "/account/password", json=body)
 
     def delete_account(self, password=PASSWORD):
-        return self.send("POST", "/account/deletion", json={"password": password})
+        return self.send_request("POST", "/account/deletion", json={"password": password})
 
 
 def generate_email():

@@ -21,12 +21,12 @@ export default function CourseFacts({ course, setNo }: Props): ReactElement {
   const { totalLength } = buildDogPath(course, setNo);
 
   const facts = [
-    { label: t('sharing.facts.ringSize'), value: formatRingSize(course, units) },
-    { label: t('sharing.facts.obstacleCount'), value: String(obstacleCount) },
+    { label: t('common.facts.ringSize'), value: formatRingSize(course, units) },
+    { label: t('common.facts.obstacleCount'), value: String(obstacleCount) },
     { label: t('common.pathKinds.dog'), value: totalLength && formatDistance(totalLength, units) },
-    { label: t('sharing.facts.numberCount'), value: getEntries(course, setNo).length },
+    { label: t('common.facts.numberCount'), value: getEntries(course, setNo).length },
     { label: t('courses.fields.judge'), value: course.judge },
-    { label: t('sharing.facts.height'), value: height && formatHeight(height, units) },
+    { label: t('common.facts.height'), value: height && formatHeight(height, units) },
     { label: t('courses.fields.event'), value: course.event },
     { label: t('courses.fields.eventDate'), value: eventDate && formatDate(eventDate) },
     { label: t('courses.fields.club'), value: course.club },

@@ -30,7 +30,7 @@ export type StepAction = ChangeoverStep['action'];
 
 export type ChangeoverPlan = { steps: ChangeoverStep[]; totalMoveDistance: number };
 
-/** Clears the ground before anything is put down on it. */
+/** Removals come first, so that later steps find their target positions free. */
 const ACTION_ORDER: StepAction[] = ['takeOut', 'move', 'bend', 'turn', 'bringIn'];
 
 // Tie-breakers, in metres: far below any measurable distance and far above floating-point error.

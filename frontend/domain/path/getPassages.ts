@@ -24,7 +24,7 @@ function haveSameShape(first: Passage, second: Passage): boolean {
   );
 }
 
-/** A moved neighbour often leaves a passage as it was. Reusing the object spares its other leg. */
+/** A moved neighbour often leaves a passage unchanged. Reusing it keeps its other leg cached. */
 function internPassage(resolvedEntry: ResolvedEntry, passage: Passage): Passage {
   const latestPassage = latestPassages.get(resolvedEntry);
   if (latestPassage && haveSameShape(latestPassage, passage)) return latestPassage;

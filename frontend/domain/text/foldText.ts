@@ -1,6 +1,6 @@
 const COMBINING_MARK_PATTERN = /[\u0300-\u036F]/g;
 
-/** Characters that Unicode does not decompose, and what people type in their stead. */
+/** Characters that Unicode does not decompose, with their ASCII replacements. */
 const REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',

@@ -2,7 +2,7 @@ import type { RingSize, Units } from '@/domain/course/types';
 
 import { convertToMetres, roundToMillimetre } from './conversion';
 
-export type SideRange = { min: number; max: number };
+type SideRange = { min: number; max: number };
 export type RingSide = keyof RingSize;
 
 /** In the unit of the key. `width` is the longer side. */

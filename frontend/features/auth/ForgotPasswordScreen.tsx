@@ -5,7 +5,7 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
 import Notice from '@/components/Notice';
-import RequestErrorNotice from '@/components/RequestErrorNotice';
+import SubmitButton from '@/components/SubmitButton';
 import { useGoBack } from '@/components/useGoBack';
 import { useRequestForm } from '@/components/useRequestForm';
 
@@ -43,10 +43,9 @@ export default function ForgotPasswordScreen(): ReactElement {
             enterKeyHint="send"
             onSubmitEditing={form.submitForm}
           />
-          <RequestErrorNotice error={request.error} />
-          <Button
+          <SubmitButton
             label={t('auth.forgotPassword.submit')}
-            isLoading={request.isPending}
+            request={request}
             onPress={form.submitForm}
           />
         </>

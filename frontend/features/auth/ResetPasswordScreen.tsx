@@ -5,7 +5,7 @@ import AppText from '@/components/AppText';
 import Button from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
 import Notice from '@/components/Notice';
-import RequestErrorNotice from '@/components/RequestErrorNotice';
+import SubmitButton from '@/components/SubmitButton';
 import { useGoBack } from '@/components/useGoBack';
 import { useRequestForm } from '@/components/useRequestForm';
 import type { ScreenProps } from '@/config/routes';
@@ -38,10 +38,9 @@ export default function ResetPasswordScreen({ route }: ScreenProps<'ResetPasswor
             {...getFieldProps(form, 'password')}
             onSubmitEditing={form.submitForm}
           />
-          <RequestErrorNotice error={request.error} />
-          <Button
+          <SubmitButton
             label={t('auth.resetPassword.submit')}
-            isLoading={request.isPending}
+            request={request}
             onPress={form.submitForm}
           />
         </>

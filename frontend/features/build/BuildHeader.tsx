@@ -26,7 +26,7 @@ export default function BuildHeader({ course, setNo, onSetChange, onBack }: Prop
   const { totalLength } = buildDogPath(course, setNo);
   const setOptions = listSetNumbers(course).map((value) => ({
     value,
-    label: t('build.set', { setNo: value }),
+    label: t('common.setName', { setNo: value }),
   }));
   const hasSetChip = setOptions.length > 1;
   // Beside the chip, a phone has room for the course's title only.
@@ -45,7 +45,7 @@ export default function BuildHeader({ course, setNo, onSetChange, onBack }: Prop
       >
         {hasSetChip && (
           <Chip
-            label={t('build.set', { setNo })}
+            label={t('common.setName', { setNo })}
             trailingIcon="chevron-down"
             onPress={() => setIsSetSheetOpen(true)}
           />
@@ -58,7 +58,7 @@ export default function BuildHeader({ course, setNo, onSetChange, onBack }: Prop
       </ScreenHeader>
       {isSetSheetOpen && (
         <OptionSheet
-          title={t('build.numberSet')}
+          title={t('common.numberSet')}
           options={setOptions}
           value={setNo}
           onChange={onSetChange}

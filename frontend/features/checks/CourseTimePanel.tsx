@@ -57,7 +57,7 @@ export default function CourseTimePanel({ course, onChange }: Props): ReactEleme
             value={
               standardSeconds === null
                 ? MISSING_VALUE
-                : t('checks.time.seconds', { seconds: standardSeconds })
+                : t('common.seconds', { seconds: standardSeconds })
             }
             isEmphasized
           />
@@ -69,7 +69,7 @@ export default function CourseTimePanel({ course, onChange }: Props): ReactEleme
                 ? t('checks.time.fixedMaximum')
                 : describeSpeed(maximumTimeSpeed)
             }
-            value={t('checks.time.seconds', { seconds: maximumSeconds })}
+            value={t('common.seconds', { seconds: maximumSeconds })}
           />
           <FigureCard
             icon="paw-outline"

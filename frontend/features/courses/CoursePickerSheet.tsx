@@ -13,6 +13,7 @@ import { EMPTY_FACET_SELECTION, filterCourses } from '@/domain/library/filterCou
 import { sortCourses } from '@/domain/library/sortCourses';
 
 import CourseSearchField from './CourseSearchField';
+import { listUndeletedCourses } from './store/courseRecord';
 import { useCourseRecords } from './store/hooks';
 
 type Props = {
@@ -30,9 +31,9 @@ export default function CoursePickerSheet({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const courses = useCourseRecords()
-    .map((record) => record.course)
-    .filter((course) => !course.deletedAt && course.id !== excludedCourseId);
+  const courses = listUndeletedCourses(useCourseRecords()).filter(
+    ({ id }) => id !== excludedCourseId,
+  );
   const sortedCourses = sortCourses(courses, 'lastEdit');
 
   return (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Card from '@/components/Card';
 import Chip from '@/components/Chip';
 import ChipGroup from '@/components/ChipGroup';
-import PathLegendSample from '@/components/course-map/PathLegendSample';
+import PathSwitchRow from '@/components/course/PathSwitchRow';
 import Icon, { type IconName } from '@/components/Icon';
 import SwitchRow from '@/components/SwitchRow';
 import { SPACING } from '@/constants/theme';
@@ -40,10 +40,9 @@ export default function CourseMapOptions({ course, options, onChange }: Props): 
     const isAvailable = hasPath(course, options.setNo, kind);
     const reason = kind === 'dog' ? t('export.options.needsNumbers') : t('export.options.notDrawn');
     return (
-      <SwitchRow
+      <PathSwitchRow
         key={kind}
-        icon={<PathLegendSample kind={kind} />}
-        label={t(`common.pathKinds.${kind}`)}
+        kind={kind}
         description={isAvailable ? undefined : reason}
         isDisabled={!isAvailable}
         value={isAvailable && options.visiblePaths[kind]}
@@ -57,12 +56,12 @@ export default function CourseMapOptions({ course, options, onChange }: Props): 
   return (
     <>
       {setNumbers.length > 1 && (
-        <ChipGroup role="radiogroup" aria-label={t('export.options.numberSet')}>
+        <ChipGroup role="radiogroup" aria-label={t('common.numberSet')}>
           {setNumbers.map((setNo) => (
             <Chip
               key={setNo}
               role="radio"
-              label={t('export.options.set', { setNo })}
+              label={t('common.setName', { setNo })}
               isSelected={setNo === options.setNo}
               onPress={() => onChange({ setNo })}
             />

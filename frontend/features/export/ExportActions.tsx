@@ -29,7 +29,7 @@ export default function ExportActions({ course, options }: Props): ReactElement 
   function getFileNameSuffix(): string {
     if (options.sheetType === 'crew') return ` - ${t('export.options.sheetTypes.crew')}`;
     if (listSetNumbers(course).length === 1) return '';
-    return ` - ${t('export.options.set', { setNo: options.setNo })}`;
+    return ` - ${t('common.setName', { setNo: options.setNo })}`;
   }
 
   async function exportSheet(destination: 'file' | 'printer'): Promise<void> {

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '@/components/Button';
 import { getFieldProps } from '@/components/getFieldProps';
 import Notice from '@/components/Notice';
 import PasswordField from '@/components/PasswordField';
-import RequestErrorNotice from '@/components/RequestErrorNotice';
 import Sheet from '@/components/Sheet';
+import SubmitButton from '@/components/SubmitButton';
 import { useRequestForm } from '@/components/useRequestForm';
 import { useToast } from '@/components/useToast';
 import {
@@ -37,14 +36,11 @@ export default function ChangePasswordSheet({ onClose }: Props): ReactElement {
   });
 
   const footer = (
-    <>
-      <RequestErrorNotice error={request.error} />
-      <Button
-        label={t('auth.resetPassword.submit')}
-        isLoading={request.isPending}
-        onPress={form.submitForm}
-      />
-    </>
+    <SubmitButton
+      label={t('auth.resetPassword.submit')}
+      request={request}
+      onPress={form.submitForm}
+    />
   );
 
   return (

@@ -64,7 +64,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
       <Card style={styles.card}>
         <ListRow
           icon="download-outline"
-          label={t('courses.importCourses')}
+          label={t('import.title')}
           trailing={chevron}
           onPress={() => navigation.navigate('Import')}
         />

@@ -25,7 +25,7 @@ export function useCourseFileExport(): CourseFileExport {
         mimeType: 'application/json',
         content: serializeCourseFile(courses),
       }),
-    onError: () => showToast(t('sharing.file.exportFailed'), { isError: true }),
+    onError: () => showToast(t('export.failed'), { isError: true }),
   });
 
   return { exportCourseFile: mutate, isExporting: isPending };

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/useToast';
 import { formatCalendarDate } from '@/domain/units/calendarDate';
+import { listUndeletedCourses } from '@/features/courses/store/courseRecord';
 import { useCourseStore } from '@/features/courses/store/hooks';
 import { useSyncStatus } from '@/features/sync/hooks';
 
@@ -25,10 +26,7 @@ export function useLibraryExport(): LibraryExport {
   function exportLibrary(): void {
     if (progress?.direction === 'download') return showToast(t('sharing.library.stillDownloading'));
 
-    const courses = store
-      .getRecords()
-      .map(({ course }) => course)
-      .filter(({ deletedAt }) => !deletedAt);
+    const courses = listUndeletedCourses(store.getRecords());
     if (courses.length === 0) return showToast(t('sharing.library.empty'));
 
     const baseName = t('sharing.library.fileName', { date: formatCalendarDate(new Date()) });

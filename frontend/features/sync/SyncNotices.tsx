@@ -7,7 +7,7 @@ import { SPACING } from '@/constants/theme';
 
 import { useSyncNotices } from './useSyncNotices';
 
-/** Reports on storage and sync. Renders nothing when all is well. */
+/** Reports on storage and sync. Renders nothing if there is no notice. */
 export default function SyncNotices(): ReactElement | null {
   const notices = useSyncNotices();
   if (notices.length === 0) return null;

@@ -21,7 +21,5 @@ export default function SharePlanChip({ createText }: Props): ReactElement {
     }
   }
 
-  return (
-    <Chip icon="share-outline" label={t('compare.plan.share')} onPress={() => void sharePlan()} />
-  );
+  return <Chip icon="share-outline" label={t('common.share')} onPress={() => void sharePlan()} />;
 }

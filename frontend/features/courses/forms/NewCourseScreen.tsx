@@ -88,12 +88,12 @@ export default function NewCourseScreen({ navigation }: ScreenProps<'NewCourse'>
     (preset) => preset.width === values.width && preset.length === values.length,
   );
 
-  // Leaving waits for the render in which the guard below is lifted.
+  // Navigation must follow the render that disables UnsavedChangesGuard.
   useEffect(() => {
     if (isCreated) navigation.replace('Editor', { courseId });
   }, [isCreated, navigation, courseId]);
 
-  /** A size that the user typed is kept. A preset gives way to the other unit's default. */
+  /** A size that the user typed is kept. A preset is replaced by the other unit's default. */
   function changeUnits(units: Units): void {
     void form.setValues({ ...values, units, ...(selectedPreset && RING_PRESETS[units][0]) });
   }

@@ -20,6 +20,7 @@ import type { StoredValue } from '@/context/useStoredValue';
 import type { Course } from '@/domain/course/types';
 import { listFacetValues } from '@/domain/library/listFacetValues';
 
+import { listUndeletedCourses } from '../store/courseRecord';
 import { useCourseRecords } from '../store/hooks';
 import EventDateField from './EventDateField';
 import HeightField from './HeightField';
@@ -34,14 +35,12 @@ type Props = { course: Course; storedDraft: StoredValue<PropertyDraft | null> };
 export default function PropertiesForm({ course, storedDraft }: Props): ReactElement {
   const { t } = useTranslation();
   const { hasTwoColumns, maxWidth } = useFormLayout();
-  const libraryCourses = useCourseRecords()
-    .map((record) => record.course)
-    .filter(({ deletedAt }) => !deletedAt);
+  const libraryCourses = listUndeletedCourses(useCourseRecords());
   const knownLabels = listFacetValues(libraryCourses, 'label');
   const { form, hasUnsavedChanges, isSaved } = usePropertiesForm(course, storedDraft, knownLabels);
   const [isDraftResumed] = useState(hasUnsavedChanges);
 
-  // Leaving waits for the render in which the guard below is lifted.
+  // Navigation must follow the render that disables UnsavedChangesGuard.
   const leaveScreen = useEffectEvent(useGoBack());
   useEffect(() => {
     if (isSaved) leaveScreen();

@@ -16,7 +16,7 @@ function findRingSideError(
 ): string | undefined {
   const typedSides = { width: parseDecimal(values.width), length: parseDecimal(values.length) };
   const typedSide = typedSides[side];
-  if (typedSide === null) return t('courses.errors.numberRequired');
+  if (typedSide === null) return t('common.numberField.notANumber');
 
   const { min, max } = getSideRanges(typedSides, values.units)[side];
   return typedSide < min || typedSide > max ? `${min}–${max} ${values.units}` : undefined;

@@ -90,11 +90,7 @@ export default function CourseActions({
             label={t('courses.actions.export')}
             onPress={() => openRoute('Export')}
           />
-          <ListRow
-            icon="link-outline"
-            label={t('courses.actions.share')}
-            onPress={() => setStep('share')}
-          />
+          <ListRow icon="link-outline" label={t('common.share')} onPress={() => setStep('share')} />
           <ListRow
             icon="document-text-outline"
             label={t('courses.properties.title')}

@@ -65,7 +65,7 @@ export default function CourseListHeader({
         <>
           <HeaderAction
             icon="download-outline"
-            label={t('courses.importCourses')}
+            label={t('import.title')}
             onPress={() => navigation.navigate('Import')}
           />
           <Button

@@ -16,7 +16,7 @@ export default function FloatingActions(): ReactElement {
     <View style={styles.actions}>
       <IconButton
         icon="download-outline"
-        label={t('courses.importCourses')}
+        label={t('import.title')}
         onPress={() => navigation.navigate('Import')}
         style={styles.importButton}
       />

@@ -45,3 +45,7 @@ export function editRecord(record: CourseRecord, course: Course, revisionId: str
   const syncState = record.syncState === 'conflict' ? 'conflict' : 'pending';
   return { ...record, course, revisionId, syncState, refusal: null };
 }
+
+export function listUndeletedCourses(records: CourseRecord[]): Course[] {
+  return records.map(({ course }) => course).filter(({ deletedAt }) => !deletedAt);
+}

@@ -52,7 +52,7 @@ export default function EditorHeader(): ReactElement {
         {hasSidePanel && (
           <IconButton
             icon="hammer-outline"
-            label={t('editor.menu.build')}
+            label={t('courses.actions.build')}
             onPress={() => navigation.navigate('Build', { courseId })}
           />
         )}

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import AppText from '@/components/AppText';
+import HeaderTitles from '@/components/HeaderTitles';
 import { useFormatters } from '@/components/useFormatters';
 import { usePageTitle } from '@/components/usePageTitle';
-import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useSaveStatus } from '@/features/courses/store/hooks';
 
 import { useEditorStore } from '../store/useEditorStore';
@@ -22,27 +20,13 @@ export default function EditorTitle(): ReactElement {
   usePageTitle(title);
 
   return (
-    <View style={styles.titles}>
-      <AppText
-        role="heading"
-        variant="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}
-      >
-        {title}
-      </AppText>
-      <AppText
-        variant="caption"
-        color={saveStatus === 'failed' ? 'danger' : 'textSecondary'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}
-      >
-        {t(`editor.header.${saveStatus}`, { ringSize: formatRingSize({ width, length }, units) })}
-      </AppText>
-    </View>
+    <HeaderTitles
+      isCompact
+      title={title}
+      subtitle={t(`editor.header.${saveStatus}`, {
+        ringSize: formatRingSize({ width, length }, units),
+      })}
+      subtitleColor={saveStatus === 'failed' ? 'danger' : 'textSecondary'}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  titles: { flex: 1, paddingLeft: 2 },
-});

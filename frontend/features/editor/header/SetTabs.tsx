@@ -48,7 +48,7 @@ export default function SetTabs(): ReactElement {
               <PressableSurface
                 key={setNo}
                 {...getSelectionProps('tab', isActive)}
-                aria-label={t('editor.sets.name', { setNo })}
+                aria-label={t('common.setName', { setNo })}
                 onPress={() => (isActive ? openSheet('set') : showSet(setNo))}
                 style={styles.touchTarget}
               >

@@ -38,7 +38,7 @@ export default function StorageNotices(): ReactElement | null {
       icon="warning"
       message={t('editor.notices.conflict')}
       action={{
-        label: t('editor.notices.resolve'),
+        label: t('sync.notices.resolve'),
         onPress: () => navigation.navigate('Conflict', { courseId }),
       }}
       style={styles.notice}

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import PathLegendSample from '@/components/course-map/PathLegendSample';
+import PathSwitchRow from '@/components/course/PathSwitchRow';
 import FieldLabel from '@/components/FieldLabel';
-import SwitchRow from '@/components/SwitchRow';
 import { PATH_KINDS } from '@/domain/course/pathKinds';
 
 import ToolRow from '../inspector/ToolRow';
@@ -26,10 +25,9 @@ export default function PathsPanel(): ReactElement {
       <View>
         <FieldLabel>{t('editor.paths.show')}</FieldLabel>
         {PATH_KINDS.map((kind) => (
-          <SwitchRow
+          <PathSwitchRow
             key={kind}
-            icon={<PathLegendSample kind={kind} />}
-            label={t(`common.pathKinds.${kind}`)}
+            kind={kind}
             value={visiblePaths[kind]}
             onChange={() => togglePathVisibility(kind)}
           />

@@ -23,14 +23,14 @@ export default function MenuSheet(): ReactElement {
   const actions: SheetAction[] = [
     {
       icon: 'document-text-outline',
-      label: t('editor.menu.properties'),
+      label: t('courses.properties.title'),
       onPress: () => navigation.navigate('Properties', params),
     },
     { icon: 'image-outline', label: t('editor.menu.export'), onPress: openExport },
-    { icon: 'link-outline', label: t('editor.menu.share'), onPress: () => openSheet('share') },
+    { icon: 'link-outline', label: t('common.share'), onPress: () => openSheet('share') },
     {
       icon: 'hammer-outline',
-      label: t('editor.menu.build'),
+      label: t('courses.actions.build'),
       onPress: () => navigation.navigate('Build', params),
     },
     { icon: 'list', label: t('editor.obstacleList.title'), onPress: () => openSheet('obstacles') },
@@ -42,7 +42,7 @@ export default function MenuSheet(): ReactElement {
     },
     {
       icon: 'duplicate-outline',
-      label: t('editor.menu.nextCourse'),
+      label: t('courses.actions.nextCourse'),
       onPress: () => createNextCourse(course),
     },
     {

@@ -56,7 +56,7 @@ export default function SetSheet(): ReactElement {
   ];
   return (
     <ActionSheet
-      title={t('editor.sets.name', { setNo: course.activeSet })}
+      title={t('common.setName', { setNo: course.activeSet })}
       actions={actions}
       onClose={closeSheet}
     />

@@ -27,18 +27,18 @@ export function useSheetFacts(
   }
 
   function addTime(label: string, seconds: number | null): void {
-    if (seconds !== null) addFact(label, t('export.sheet.seconds', { seconds }));
+    if (seconds !== null) addFact(label, t('common.seconds', { seconds }));
   }
 
   if (course.judge) addFact(t('courses.fields.judge'), course.judge);
-  if (course.height !== null) addFact(t('export.sheet.height'), formatHeight(course.height, units));
-  addFact(t('export.sheet.ringSize'), formatRingSize(course, units));
+  if (course.height !== null) addFact(t('common.facts.height'), formatHeight(course.height, units));
+  addFact(t('common.facts.ringSize'), formatRingSize(course, units));
   if (sheetType === 'crew') return facts;
 
   if (showLabels) addFact(t('courses.fields.labels'), course.labels.join(', '));
   const entryCount = getEntries(course, setNo).length;
-  if (listSetNumbers(course).length > 1) addFact(t('export.options.numberSet'), String(setNo));
-  if (entryCount > 0) addFact(t('export.sheet.obstacleCount'), String(entryCount));
+  if (listSetNumbers(course).length > 1) addFact(t('common.numberSet'), String(setNo));
+  if (entryCount > 0) addFact(t('common.facts.obstacleCount'), String(entryCount));
   if (!hasPath(course, setNo, 'dog')) return facts;
 
   const { totalLength } = buildDogPath(course, setNo);

@@ -13,14 +13,14 @@ export default function NumberSetTabs({ setNumbers, value, onChange }: Props): R
     <ScrollView
       horizontal
       role="tablist"
-      aria-label={t('build.numberSet')}
+      aria-label={t('common.numberSet')}
       contentContainerStyle={styles.tabs}
     >
       {setNumbers.map((setNo) => (
         <Chip
           key={setNo}
           role="tab"
-          label={t('build.set', { setNo })}
+          label={t('common.setName', { setNo })}
           isSelected={setNo === value}
           onPress={() => onChange(setNo)}
         />

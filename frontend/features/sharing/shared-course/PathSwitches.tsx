@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Card from '@/components/Card';
-import PathLegendSample from '@/components/course-map/PathLegendSample';
-import SwitchRow from '@/components/SwitchRow';
+import PathSwitchRow from '@/components/course/PathSwitchRow';
 import { SPACING } from '@/constants/theme';
 import { hasPath, PATH_KINDS, type PathVisibility } from '@/domain/course/pathKinds';
 import type { Course } from '@/domain/course/types';
@@ -30,10 +29,9 @@ export default function PathSwitches({
   return (
     <Card style={styles.card}>
       {pathKinds.map((kind) => (
-        <SwitchRow
+        <PathSwitchRow
           key={kind}
-          icon={<PathLegendSample kind={kind} />}
-          label={t(`common.pathKinds.${kind}`)}
+          kind={kind}
           value={value[kind]}
           onChange={(isVisible) => onChange({ ...value, [kind]: isVisible })}
         />

@@ -76,7 +76,7 @@ export default function SharedCourseOverview({
       <View style={styles.footer}>
         <Button
           icon="hammer-outline"
-          label={t('sharing.page.build')}
+          label={t('courses.actions.build')}
           onPress={() => onOpenBuildView(setNo)}
         />
         <SaveCopyButton token={token} course={{ ...course, activeSet: setNo }} />
