@@ -7,7 +7,7 @@ test('sheets', async ({ app, page, openLibrary }) => {
     await page.goto(`/course/${course.id}/export`);
     await app.captureState(`export-${stateName}`, 'export.download');
   }
-  await app.pressControl('export.options.sheetTypes.crew');
+  await app.pressControl('export.options.printoutTypes.crew');
   await app.captureState('export-crew');
   await page.evaluate(() => {
     HTMLCanvasElement.prototype.getContext = () => null;

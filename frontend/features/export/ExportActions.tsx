@@ -13,7 +13,7 @@ import { createSafeFileName } from '@/domain/text/createSafeFileName';
 
 import type { ExportOptions } from './exportOptions';
 import { getPngOrientation } from './getPngOrientation';
-import CourseSheet from './sheet/CourseSheet';
+import CoursePrintout from './printout/CoursePrintout';
 import { useOffscreenCapture } from './useOffscreenCapture';
 
 const EXPORT_PIXEL_WIDTH = 2400;
@@ -25,16 +25,16 @@ export default function ExportActions({ course, options }: Props): ReactElement 
   const { files } = useServices();
   const { capturePng, captureView } = useOffscreenCapture(EXPORT_PIXEL_WIDTH);
 
-  /** Sheets of one course get different names, so that the wrong one is not sent by mistake. */
+  /** Printouts of one course get different names, so that the wrong one is not sent by mistake. */
   function getFileNameSuffix(): string {
-    if (options.sheetType === 'crew') return ` - ${t('export.options.sheetTypes.crew')}`;
+    if (options.printoutType === 'crew') return ` - ${t('export.options.printoutTypes.crew')}`;
     if (listSetNumbers(course).length === 1) return '';
     return ` - ${t('common.setName', { setNo: options.setNo })}`;
   }
 
-  async function exportSheet(destination: 'file' | 'printer'): Promise<void> {
+  async function exportPrintout(destination: 'file' | 'printer'): Promise<void> {
     const png = await capturePng((width) => (
-      <CourseSheet course={course} options={options} width={width} />
+      <CoursePrintout course={course} options={options} width={width} />
     ));
     if (destination === 'printer') return files.printPng(png, getPngOrientation(png));
     const name = createSafeFileName(course.title, 'png', getFileNameSuffix());
@@ -46,7 +46,7 @@ export default function ExportActions({ course, options }: Props): ReactElement 
     isPending,
     isError,
     variables: destination,
-  } = useMutation({ mutationFn: exportSheet });
+  } = useMutation({ mutationFn: exportPrintout });
   const isDownload = files.delivery === 'download';
 
   return (

@@ -10,7 +10,7 @@ import CourseMapOptions from './CourseMapOptions';
 import CrewCopyOptions from './CrewCopyOptions';
 import type { ExportOptions } from './exportOptions';
 
-const SHEET_TYPES = ['course', 'crew'] as const;
+const PRINTOUT_TYPES = ['course', 'crew'] as const;
 
 type Props = {
   course: Course;
@@ -23,15 +23,15 @@ export default function ExportOptionsPanel({ course, options, onChange }: Props)
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <SegmentedControl
-        label={t('export.options.sheetType')}
-        options={SHEET_TYPES.map((value) => ({
+        label={t('export.options.printoutType')}
+        options={PRINTOUT_TYPES.map((value) => ({
           value,
-          label: t(`export.options.sheetTypes.${value}`),
+          label: t(`export.options.printoutTypes.${value}`),
         }))}
-        value={options.sheetType}
-        onChange={(sheetType) => onChange({ sheetType })}
+        value={options.printoutType}
+        onChange={(printoutType) => onChange({ printoutType })}
       />
-      {options.sheetType === 'crew' ? (
+      {options.printoutType === 'crew' ? (
         <CrewCopyOptions />
       ) : (
         <CourseMapOptions course={course} options={options} onChange={onChange} />

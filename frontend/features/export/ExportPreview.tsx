@@ -9,12 +9,12 @@ import type { ViewSize } from '@/domain/camera/projection';
 import type { Course } from '@/domain/course/types';
 
 import type { ExportOptions } from './exportOptions';
-import CourseSheet from './sheet/CourseSheet';
-import { estimateSheetAspectRatio, getSheetLayout } from './sheet/sheetLayout';
+import CoursePrintout from './printout/CoursePrintout';
+import { estimatePrintoutAspectRatio, getPrintoutLayout } from './printout/printoutLayout';
 
 const MARGIN = SPACING.md;
 
-/** Below this scale the sheet's small text cannot be read, so the preview offers to enlarge it. */
+/** Below this scale the printout's small text cannot be read, so the preview offers to enlarge it. */
 const MIN_READABLE_SCALE = 0.8;
 
 type Props = { course: Course; options: ExportOptions; style: StyleProp<ViewStyle> };
@@ -22,10 +22,10 @@ type Props = { course: Course; options: ExportOptions; style: StyleProp<ViewStyl
 export default function ExportPreview({ course, options, style }: Props): ReactElement {
   const { t } = useTranslation();
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const fullWidth = getSheetLayout(course).width;
-  const aspectRatio = estimateSheetAspectRatio(course, options.sheetType);
+  const fullWidth = getPrintoutLayout(course).width;
+  const aspectRatio = estimatePrintoutAspectRatio(course, options.printoutType);
 
-  function renderSheet({ width, height }: ViewSize): ReactElement {
+  function renderPrintout({ width, height }: ViewSize): ReactElement {
     const fittedWidth = Math.floor(
       Math.min(width - 2 * MARGIN, (height - 2 * MARGIN) * aspectRatio),
     );
@@ -39,7 +39,7 @@ export default function ExportPreview({ course, options, style }: Props): ReactE
             contentContainerStyle={[styles.content, styles.centered]}
           >
             <View style={styles.paper}>
-              <CourseSheet
+              <CoursePrintout
                 course={course}
                 options={options}
                 width={canEnlarge && isEnlarged ? fullWidth : fittedWidth}
@@ -61,7 +61,7 @@ export default function ExportPreview({ course, options, style }: Props): ReactE
 
   return (
     <View role="region" aria-label={t('export.preview.label')} style={[styles.container, style]}>
-      <MeasuredView testID="export-preview">{renderSheet}</MeasuredView>
+      <MeasuredView testID="export-preview">{renderPrintout}</MeasuredView>
     </View>
   );
 }

@@ -34,7 +34,7 @@ function listCaptureViewTexts(): string[] {
     .map(({ props }) => props.content ?? props.children);
 }
 
-/** Shares the image, and returns the texts that were on the sheet when it was captured. */
+/** Shares the image, and returns the texts that were on the printout when it was captured. */
 async function shareImage(services: InMemoryServices): Promise<string[]> {
   const { capturePng } = services.imageCapture;
   let capturedTexts: string[] = [];

@@ -17,7 +17,7 @@ import ExportActions from './ExportActions';
 import { createExportOptions, type ExportOptions } from './exportOptions';
 import ExportOptionsPanel from './ExportOptionsPanel';
 import ExportPreview from './ExportPreview';
-import { estimateSheetAspectRatio } from './sheet/sheetLayout';
+import { estimatePrintoutAspectRatio } from './printout/printoutLayout';
 
 /** In portrait, the preview gets this share of the height, or all that the controls leave. */
 const PREVIEW_HEIGHT_RATIO = 0.42;
@@ -34,7 +34,7 @@ export default function ExportScreen({ route }: ScreenProps<'Export'>): ReactEle
   const options = { ...createExportOptions(course, route.params.hiddenPaths), ...changedOptions };
   options.setNo = resolveSetNo(course, options.setNo);
   const previewHeight = Math.min(
-    (width - 2 * SPACING.md) / estimateSheetAspectRatio(course, 'course'),
+    (width - 2 * SPACING.md) / estimatePrintoutAspectRatio(course, 'course'),
     Math.max(height * PREVIEW_HEIGHT_RATIO, height - CONTROLS_HEIGHT),
   );
 

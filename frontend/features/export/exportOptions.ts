@@ -3,7 +3,7 @@ import type { Course } from '@/domain/course/types';
 
 export type ExportOptions = {
   /** A crew copy shows coordinates and equipment, and nothing that reveals the sequence. */
-  sheetType: 'course' | 'crew';
+  printoutType: 'course' | 'crew';
   setNo: number;
   visiblePaths: PathVisibility;
   showLegLengths: boolean;
@@ -15,7 +15,7 @@ export type ExportOptions = {
 export function createExportOptions(course: Course, hiddenPaths = ''): ExportOptions {
   const hiddenKinds = hiddenPaths.split(',');
   return {
-    sheetType: 'course',
+    printoutType: 'course',
     setNo: course.activeSet,
     visiblePaths: {
       dog: !hiddenKinds.includes('dog'),

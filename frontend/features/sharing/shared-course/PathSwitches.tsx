@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Card from '@/components/Card';
@@ -22,7 +21,6 @@ export default function PathSwitches({
   value,
   onChange,
 }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const pathKinds = PATH_KINDS.filter((kind) => hasPath(course, setNo, kind));
   if (pathKinds.length === 0) return null;
 

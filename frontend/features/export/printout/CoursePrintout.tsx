@@ -6,12 +6,12 @@ import { MAP_COLORS } from '@/constants/theme';
 import type { Course } from '@/domain/course/types';
 
 import type { ExportOptions } from '../exportOptions';
-import CrewMap from './CrewMap';
+import CrewCopyMap from './CrewCopyMap';
 import NumberedMap from './NumberedMap';
-import SheetHeader from './SheetHeader';
-import { getSheetLayout, SHEET_PADDING } from './sheetLayout';
-import SheetText from './SheetText';
-import { useSheetFacts } from './useSheetFacts';
+import PrintoutHeader from './PrintoutHeader';
+import { getPrintoutLayout, PRINTOUT_PADDING } from './printoutLayout';
+import PrintoutText from './PrintoutText';
+import { usePrintoutFacts } from './usePrintoutFacts';
 
 type Props = { course: Course; options: ExportOptions; width: number };
 
@@ -19,11 +19,11 @@ type Props = { course: Course; options: ExportOptions; width: number };
  * The exported page. Every length is proportional to `width`, so the preview matches the PNG.
  * It uses no borders or shadows, which a browser's capture leaves out.
  */
-export default function CourseSheet({ course, options, width }: Props): ReactElement {
+export default function CoursePrintout({ course, options, width }: Props): ReactElement {
   const measuring = useMeasuring();
-  const isCrewCopy = options.sheetType === 'crew';
-  const facts = useSheetFacts(course, options, isCrewCopy ? measuring.units : course.units);
-  const layout = getSheetLayout(course);
+  const isCrewCopy = options.printoutType === 'crew';
+  const facts = usePrintoutFacts(course, options, isCrewCopy ? measuring.units : course.units);
+  const layout = getPrintoutLayout(course);
   const scale = width / layout.width;
   const mapSize = {
     width: Math.floor(layout.mapWidth * scale),
@@ -31,22 +31,22 @@ export default function CourseSheet({ course, options, width }: Props): ReactEle
   };
 
   return (
-    <View style={[styles.sheet, { width, padding: SHEET_PADDING * scale, gap: 8 * scale }]}>
-      <SheetHeader course={course} isCrewCopy={isCrewCopy} scale={scale} />
+    <View style={[styles.printout, { width, padding: PRINTOUT_PADDING * scale, gap: 8 * scale }]}>
+      <PrintoutHeader course={course} isCrewCopy={isCrewCopy} scale={scale} />
       <View style={[styles.facts, { columnGap: 26 * scale, rowGap: 4 * scale }]}>
         {facts.map(({ label, value }) => (
           <View key={label} style={styles.fact}>
-            <SheetText variant="caption" scale={scale}>
+            <PrintoutText variant="caption" scale={scale}>
               {label}
-            </SheetText>
-            <SheetText variant="value" scale={scale}>
+            </PrintoutText>
+            <PrintoutText variant="value" scale={scale}>
               {value}
-            </SheetText>
+            </PrintoutText>
           </View>
         ))}
       </View>
       {isCrewCopy ? (
-        <CrewMap course={course} mapSize={mapSize} scale={scale} />
+        <CrewCopyMap course={course} mapSize={mapSize} scale={scale} />
       ) : (
         <NumberedMap course={course} options={options} mapSize={mapSize} scale={scale} />
       )}
@@ -55,7 +55,7 @@ export default function CourseSheet({ course, options, width }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  sheet: { backgroundColor: MAP_COLORS.printGround },
+  printout: { backgroundColor: MAP_COLORS.printGround },
   facts: { flexDirection: 'row', flexWrap: 'wrap' },
   fact: { maxWidth: '100%' },
 });

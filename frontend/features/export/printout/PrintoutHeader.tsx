@@ -7,13 +7,13 @@ import { useFormatters } from '@/components/useFormatters';
 import { COLORS } from '@/constants/theme';
 import type { Course } from '@/domain/course/types';
 
-import SheetText from './SheetText';
+import PrintoutText from './PrintoutText';
 
 const LONG_TITLE_LENGTH = 36;
 
 type Props = { course: Course; isCrewCopy: boolean; scale: number };
 
-export default function SheetHeader({ course, isCrewCopy, scale }: Props): ReactElement {
+export default function PrintoutHeader({ course, isCrewCopy, scale }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const subtitle = [course.event, course.club, course.eventDate && formatDate(course.eventDate)]
@@ -24,16 +24,16 @@ export default function SheetHeader({ course, isCrewCopy, scale }: Props): React
     <View style={{ gap: 8 * scale }}>
       <View style={[styles.row, { gap: 20 * scale }]}>
         <View style={styles.titles}>
-          <SheetText
+          <PrintoutText
             variant={course.title.length > LONG_TITLE_LENGTH ? 'longTitle' : 'title'}
             scale={scale}
           >
             {course.title}
-          </SheetText>
+          </PrintoutText>
           {subtitle !== '' && (
-            <SheetText variant="body" scale={scale}>
+            <PrintoutText variant="body" scale={scale}>
               {subtitle}
-            </SheetText>
+            </PrintoutText>
           )}
         </View>
         <View
@@ -42,13 +42,13 @@ export default function SheetHeader({ course, isCrewCopy, scale }: Props): React
             { paddingHorizontal: 16 * scale, paddingVertical: 8 * scale, borderRadius: 10 * scale },
           ]}
         >
-          <SheetText variant="value" scale={scale}>
+          <PrintoutText variant="value" scale={scale}>
             {describeCourseClass(course, t)}
-          </SheetText>
+          </PrintoutText>
           {isCrewCopy && (
-            <SheetText variant="body" scale={scale}>
-              {t('export.options.sheetTypes.crew')}
-            </SheetText>
+            <PrintoutText variant="body" scale={scale}>
+              {t('export.options.printoutTypes.crew')}
+            </PrintoutText>
           )}
         </View>
       </View>

@@ -3,35 +3,35 @@ import type { RingSize } from '@/domain/course/types';
 
 import type { ExportOptions } from '../exportOptions';
 
-// Lengths are in sheet units. One unit is one point at scale 1, and about 0.3 mm on A4 paper.
+// Lengths are in printout units. One unit is one point at scale 1, and about 0.3 mm on A4 paper.
 
-export const SHEET_PADDING = 28;
+export const PRINTOUT_PADDING = 28;
 
 /** Every ring gets the same area, so that text prints at about the same size for any shape. */
 const RING_AREA = 800 * 480;
 const MAX_RING_WIDTH = 1000;
 
-/** The usual height of everything but the map. Long texts make the sheet taller. */
+/** The usual height of everything but the map. Long texts make the printout taller. */
 const ESTIMATED_TEXT_HEIGHTS = { course: 216, crew: 280 };
 
-type SheetLayout = { width: number; mapWidth: number; mapHeight: number };
+type PrintoutLayout = { width: number; mapWidth: number; mapHeight: number };
 
-export function getSheetLayout(ring: RingSize): SheetLayout {
+export function getPrintoutLayout(ring: RingSize): PrintoutLayout {
   const aspectRatio = ring.width / ring.length;
   const ringWidth = Math.min(MAX_RING_WIDTH, Math.sqrt(RING_AREA * aspectRatio));
   const { left, top, right, bottom } = getMapMargins(1);
   const mapWidth = left + ringWidth + right;
   return {
-    width: mapWidth + 2 * SHEET_PADDING,
+    width: mapWidth + 2 * PRINTOUT_PADDING,
     mapWidth,
     mapHeight: top + ringWidth / aspectRatio + bottom,
   };
 }
 
-export function estimateSheetAspectRatio(
+export function estimatePrintoutAspectRatio(
   ring: RingSize,
-  sheetType: ExportOptions['sheetType'],
+  printoutType: ExportOptions['printoutType'],
 ): number {
-  const { width, mapHeight } = getSheetLayout(ring);
-  return width / (mapHeight + ESTIMATED_TEXT_HEIGHTS[sheetType]);
+  const { width, mapHeight } = getPrintoutLayout(ring);
+  return width / (mapHeight + ESTIMATED_TEXT_HEIGHTS[printoutType]);
 }

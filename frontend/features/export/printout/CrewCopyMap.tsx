@@ -9,13 +9,13 @@ import type { ViewSize } from '@/domain/camera/projection';
 import type { Course } from '@/domain/course/types';
 import { hideDirectionOfTravel } from '@/domain/obstacles/hideDirectionOfTravel';
 
-import SheetLegend from './SheetLegend';
-import SheetText from './SheetText';
+import PrintoutLegend from './PrintoutLegend';
+import PrintoutText from './PrintoutText';
 
 type Props = { course: Course; mapSize: ViewSize; scale: number };
 
 /** The map with coordinates, in the origin and units of Build mode, and the equipment count. */
-export default function CrewMap({ course, mapSize, scale }: Props): ReactElement {
+export default function CrewCopyMap({ course, mapSize, scale }: Props): ReactElement {
   const { t } = useTranslation();
   const { origin, originLabel, axisLabels, units, formatEquipment } = useMeasuring();
 
@@ -33,16 +33,16 @@ export default function CrewMap({ course, mapSize, scale }: Props): ReactElement
       <View style={[styles.equipment, { columnGap: 20 * scale }]}>
         {countEquipment(course.obstacles).map(({ obstacle, count }) => (
           <View key={obstacle.id} style={[styles.item, { gap: 5 * scale }]}>
-            <SheetText variant="value" scale={scale}>{`${count} ×`}</SheetText>
-            <SheetText variant="body" scale={scale}>
+            <PrintoutText variant="value" scale={scale}>{`${count} ×`}</PrintoutText>
+            <PrintoutText variant="body" scale={scale}>
               {formatEquipment(obstacle)}
-            </SheetText>
+            </PrintoutText>
           </View>
         ))}
       </View>
-      <SheetLegend
+      <PrintoutLegend
         pathKinds={[]}
-        notes={[t('export.sheet.coordinates', axisLabels), originLabel]}
+        notes={[t('export.printout.coordinates', axisLabels), originLabel]}
         units={units}
         scale={scale}
       />

@@ -7,7 +7,7 @@ import { hasPath, PATH_KINDS } from '@/domain/course/pathKinds';
 import type { Course } from '@/domain/course/types';
 
 import type { ExportOptions } from '../exportOptions';
-import SheetLegend from './SheetLegend';
+import PrintoutLegend from './PrintoutLegend';
 
 type Props = { course: Course; options: ExportOptions; mapSize: ViewSize; scale: number };
 
@@ -27,9 +27,9 @@ export default function NumberedMap({ course, options, mapSize, scale }: Props):
         visiblePaths={visiblePaths}
         showLegLengths={showLegLengths}
       />
-      <SheetLegend
+      <PrintoutLegend
         pathKinds={PATH_KINDS.filter((kind) => visiblePaths[kind] && hasPath(course, setNo, kind))}
-        notes={showLegLengths ? [t('export.sheet.legLengths', { unit: course.units })] : []}
+        notes={showLegLengths ? [t('export.printout.legLengths', { unit: course.units })] : []}
         units={course.units}
         scale={scale}
       />

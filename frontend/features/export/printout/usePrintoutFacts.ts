@@ -10,17 +10,17 @@ import { calculateCourseTimes } from '@/domain/rules/calculateCourseTimes';
 
 import type { ExportOptions } from '../exportOptions';
 
-type SheetFact = { label: string; value: string };
+type PrintoutFact = { label: string; value: string };
 
 /** Returns the labelled values above the map, without those that `course` lacks. */
-export function useSheetFacts(
+export function usePrintoutFacts(
   course: Course,
-  { sheetType, setNo, showCourseTimes, showLabels }: ExportOptions,
+  { printoutType, setNo, showCourseTimes, showLabels }: ExportOptions,
   units: Units,
-): SheetFact[] {
+): PrintoutFact[] {
   const { t } = useTranslation();
   const { formatDistance, formatHeight, formatRingSize } = useFormatters();
-  const facts: SheetFact[] = [];
+  const facts: PrintoutFact[] = [];
 
   function addFact(label: string, value: string): void {
     facts.push({ label, value });
@@ -33,7 +33,7 @@ export function useSheetFacts(
   if (course.judge) addFact(t('courses.fields.judge'), course.judge);
   if (course.height !== null) addFact(t('common.facts.height'), formatHeight(course.height, units));
   addFact(t('common.facts.ringSize'), formatRingSize(course, units));
-  if (sheetType === 'crew') return facts;
+  if (printoutType === 'crew') return facts;
 
   if (showLabels) addFact(t('courses.fields.labels'), course.labels.join(', '));
   const entryCount = getEntries(course, setNo).length;
@@ -42,11 +42,11 @@ export function useSheetFacts(
   if (!hasPath(course, setNo, 'dog')) return facts;
 
   const { totalLength } = buildDogPath(course, setNo);
-  addFact(t('export.sheet.pathLength'), formatDistance(totalLength, units));
+  addFact(t('export.printout.pathLength'), formatDistance(totalLength, units));
   if (showCourseTimes) {
     const { standardSeconds, maximumSeconds } = calculateCourseTimes(course, setNo);
-    addTime(t('export.sheet.standardTime'), standardSeconds);
-    addTime(t('export.sheet.maximumTime'), maximumSeconds);
+    addTime(t('export.printout.standardTime'), standardSeconds);
+    addTime(t('export.printout.maximumTime'), maximumSeconds);
   }
   return facts;
 }

@@ -6,13 +6,13 @@ import PathLegendSample from '@/components/course-map/PathLegendSample';
 import { GRID_STEPS } from '@/domain/camera/axisTicks';
 import type { PathKind, Units } from '@/domain/course/types';
 
-import SheetText from './SheetText';
+import PrintoutText from './PrintoutText';
 
 type Props = { pathKinds: PathKind[]; notes: string[]; units: Units; scale: number };
 
-export default function SheetLegend({ pathKinds, notes, units, scale }: Props): ReactElement {
+export default function PrintoutLegend({ pathKinds, notes, units, scale }: Props): ReactElement {
   const { t } = useTranslation();
-  const gridNote = t('export.sheet.grid', { step: GRID_STEPS[units].minor, unit: units });
+  const gridNote = t('export.printout.grid', { step: GRID_STEPS[units].minor, unit: units });
 
   return (
     <View style={[styles.footer, { gap: 20 * scale }]}>
@@ -20,20 +20,20 @@ export default function SheetLegend({ pathKinds, notes, units, scale }: Props): 
         {pathKinds.map((kind) => (
           <View key={kind} style={[styles.path, { gap: 5 * scale }]}>
             <PathLegendSample kind={kind} symbolScale={scale} />
-            <SheetText variant="caption" scale={scale}>
+            <PrintoutText variant="caption" scale={scale}>
               {t(`common.pathKinds.${kind}`)}
-            </SheetText>
+            </PrintoutText>
           </View>
         ))}
         {[...notes, gridNote].map((note) => (
-          <SheetText key={note} variant="caption" scale={scale}>
+          <PrintoutText key={note} variant="caption" scale={scale}>
             {note}
-          </SheetText>
+          </PrintoutText>
         ))}
       </View>
-      <SheetText variant="caption" scale={scale}>
+      <PrintoutText variant="caption" scale={scale}>
         {t('common.appName')}
-      </SheetText>
+      </PrintoutText>
     </View>
   );
 }

@@ -8,10 +8,10 @@ const FONT_SIZES = { title: 27, longTitle: 20, value: 16, body: 14, caption: 11 
 
 type Props = { variant: keyof typeof FONT_SIZES; scale: number; children: string };
 
-export default function SheetText({ variant, scale, children }: Props): ReactElement {
+export default function PrintoutText({ variant, scale, children }: Props): ReactElement {
   const fontSize = FONT_SIZES[variant] * scale;
   return (
-    // The sheet is an image for other people, so this device's text size must not change it.
+    // The printout is an image for other people, so this device's text size must not change it.
     <Text
       allowFontScaling={false}
       style={[styles.text, styles[variant], { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }]}
