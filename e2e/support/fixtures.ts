@@ -1,4 +1,3 @@
-/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from that pattern. */
 import {
   expect,
   test as baseTest,

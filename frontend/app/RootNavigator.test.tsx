@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createInMemoryServices } from '@/dev/createInMemoryServices';
-import { InMemoryApiServer, TEST_CREDENTIALS } from '@/dev/InMemoryApiServer';
+import { InMemoryApiServer, OTHER_CREDENTIALS, TEST_CREDENTIALS } from '@/dev/InMemoryApiServer';
 import { createFixtureId, createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { interceptRequests } from '@/dev/testing/interceptRequests';
 import { renderApp } from '@/dev/testing/renderApp';
@@ -10,7 +10,6 @@ import { pressControl, signIn, signOut } from '@/dev/testing/userActions';
 const COURSE = createNumberedCourse([{ x: 10 }, { x: 17 }]);
 const NEXT_COURSE = { ...COURSE, id: createFixtureId(2), title: 'Final' };
 const COURSE_PATH = `/course/${COURSE.id}`;
-const OTHER_CREDENTIALS = { email: 'trainer@example.com', password: 'other-password' };
 
 test.each([
   '/new',

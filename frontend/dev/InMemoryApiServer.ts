@@ -8,6 +8,7 @@ import { InMemoryDatabase } from './api-server/InMemoryDatabase';
 import { openEventSocket } from './api-server/openEventSocket';
 
 export const TEST_CREDENTIALS = { email: 'judge@example.com', password: 'long-password' };
+export const OTHER_CREDENTIALS = { email: 'trainer@example.com', password: 'other-password' };
 
 /** The API and its WebSocket, in memory. The contract tests keep it equal to the real server. */
 export class InMemoryApiServer {

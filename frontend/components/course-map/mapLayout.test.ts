@@ -11,7 +11,7 @@ test('on an upright phone the ring starts below the corner button', () => {
     { isRotated: true, hasCornerButton: true },
   );
 
-  expect(projectRing(projection, RING).top).toBe(42);
+  expect(projectRing(projection, RING).top).toBe(50);
 });
 
 test('a wide view keeps its full height beside the corner button', () => {

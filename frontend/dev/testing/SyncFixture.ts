@@ -10,7 +10,7 @@ import { createSignedInServices, startLibrary, type RunningLibrary } from './sta
 
 export const SYNCED_COURSE = createCourseFixture();
 
-/** One running device that has synced SYNCED_COURSE. It needs Jest's fake timers. */
+/** One running device that has synced SYNCED_COURSE. It runs on Jest's fake timers until `dispose`. */
 export class SyncFixture {
   readonly userId: string;
   readonly network: RequestControls;
@@ -25,11 +25,17 @@ export class SyncFixture {
   }
 
   static async create(): Promise<SyncFixture> {
+    jest.useFakeTimers();
     const server = new InMemoryApiServer();
     const fixture = new SyncFixture(server, await createSignedInServices(server));
     server.seedCourses(fixture.userId, [SYNCED_COURSE]);
     await fixture.startApp();
     return fixture;
+  }
+
+  dispose(): void {
+    this.library.stop();
+    jest.useRealTimers();
   }
 
   async startApp(): Promise<void> {

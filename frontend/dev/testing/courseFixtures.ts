@@ -23,6 +23,13 @@ export function createCourseFixture(overrides: Partial<Course> = {}): Course {
   return { ...course, ...overrides };
 }
 
+/** `count` empty courses with distinct ids. */
+export function createCourseFixtures(count: number): Course[] {
+  return Array.from({ length: count }, (_, index) =>
+    createCourseFixture({ id: createFixtureId(index) }),
+  );
+}
+
 /** A jump at (10, 10), taken towards +x. */
 export function createObstacleFixture(overrides: Partial<Obstacle> = {}): Obstacle {
   return {

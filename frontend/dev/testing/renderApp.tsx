@@ -1,6 +1,7 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import type { User } from '@/api/types';
 import App from '@/app/App';
 import { SECONDARY_SCREENS } from '@/app/secondaryScreens';
 import type { Course } from '@/domain/course/types';
@@ -19,6 +20,8 @@ type Options = {
   isSignedIn?: boolean;
 };
 
+export type RenderedApp = { services: InMemoryServices; server: InMemoryApiServer; user: User };
+
 /** Renders the whole app at `path`, and resolves once its first sync has finished. */
 export async function renderApp({
   courses = [],
@@ -26,7 +29,7 @@ export async function renderApp({
   server = new InMemoryApiServer(),
   services = createInMemoryServices(server),
   isSignedIn = true,
-}: Options = {}) {
+}: Options = {}): Promise<RenderedApp> {
   const user = server.seedUser();
   server.seedCourses(user.id, courses);
   if (isSignedIn && !(await services.tokenStorage.readTokens()))

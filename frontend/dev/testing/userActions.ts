@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { Schemas } from '@/api/types';
+
 import { flushUpdates } from './renderApp';
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
@@ -12,15 +14,19 @@ export async function fillField(label: string, text: string): Promise<void> {
   await flushUpdates();
 }
 
-export async function signIn({
-  email,
-  password,
-}: {
-  email: string;
-  password: string;
-}): Promise<void> {
+export async function submitField(label: string, text: string): Promise<void> {
+  await fillField(label, text);
+  fireEvent(screen.getByLabelText(label), 'submitEditing');
+  await flushUpdates();
+}
+
+export async function fillCredentials({ email, password }: Schemas['LoginRequest']): Promise<void> {
   await fillField('Email', email);
   await fillField('Password', password);
+}
+
+export async function signIn(credentials: Schemas['LoginRequest']): Promise<void> {
+  await fillCredentials(credentials);
   await pressControl('Sign in');
 }
 

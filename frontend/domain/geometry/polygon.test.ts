@@ -27,6 +27,6 @@ test.each([
   ['contained', createSquare(1, 1, 1), true],
   ['touching', createSquare(4, 0, 4), false],
   ['separate', createSquare(5, 5, 4), false],
-])('overlap is detected correctly for %s squares', (_name, square, expectedOverlap) => {
+])('%s squares overlap only if they share an area', (_name, square, expectedOverlap) => {
   expect(doConvexPolygonsOverlap(createSquare(0, 0, 4), square)).toBe(expectedOverlap);
 });

@@ -1,6 +1,6 @@
 import { createCourseFixture } from '@/dev/testing/courseFixtures';
 
-import { EMPTY_FACET_SELECTION, filterCourses } from './filterCourses';
+import { EMPTY_FACET_SELECTION, type FacetSelection, filterCourses } from './filterCourses';
 
 const COURSES = [
   createCourseFixture({
@@ -20,7 +20,7 @@ const COURSES = [
   createCourseFixture({ id: 'c', event: 'Großer Preis', judge: 'Müller', type: 'hooper' }),
 ];
 
-function findCourseIds(query, selection = {}) {
+function findCourseIds(query: string, selection: Partial<FacetSelection> = {}): string[] {
   return filterCourses(COURSES, query, { ...EMPTY_FACET_SELECTION, ...selection }).map(
     (course) => course.id,
   );

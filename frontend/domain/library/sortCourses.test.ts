@@ -1,8 +1,13 @@
 import { createCourseFixture } from '@/dev/testing/courseFixtures';
+import type { Course } from '@/domain/course/types';
 
-import { sortCourses } from './sortCourses';
+import { sortCourses, type SortOrder } from './sortCourses';
 
-function sortValues(fieldName, values, sortOrder) {
+function sortValues<Field extends keyof Course>(
+  fieldName: Field,
+  values: Course[Field][],
+  sortOrder: SortOrder,
+): Course[Field][] {
   const courses = values.map((value) => createCourseFixture({ [fieldName]: value }));
   return sortCourses(courses, sortOrder).map((course) => course[fieldName]);
 }

@@ -18,10 +18,10 @@ import {
   resetDogPath,
 } from './manualDogPath';
 
-const straightCourse = createNumberedCourse([{ x: 5 }, { x: 11 }, { x: 17 }]);
+const STRAIGHT_COURSE = createNumberedCourse([{ x: 5 }, { x: 11 }, { x: 17 }]);
 
 /** Runs the same lap twice, so every obstacle lies on the path twice. */
-const twoLapCourse = replaceSequence(
+const TWO_LAP_COURSE = replaceSequence(
   createNumberedCourse([
     { x: 8, y: 5 },
     { x: 16, y: 5 },
@@ -45,10 +45,10 @@ const THOUSAND_POINTS = createLinePoints(
 );
 
 test('the first drag changes only the part near the point', () => {
-  const automaticPoints = buildDogPath(twoLapCourse, 1).points;
+  const automaticPoints = buildDogPath(TWO_LAP_COURSE, 1).points;
   const target = { x: 8, y: 3 };
 
-  const { points } = buildDogPath(moveControlPoint(twoLapCourse, 1, 0, target), 1);
+  const { points } = buildDogPath(moveControlPoint(TWO_LAP_COURSE, 1, 0, target), 1);
 
   const deviations = points
     .filter((point) => getDistance(point, target) > 12)
@@ -58,9 +58,9 @@ test('the first drag changes only the part near the point', () => {
 });
 
 test('a manual path that repeats obstacles is split into legs in running order', () => {
-  const automaticLegs = buildDogPath(twoLapCourse, 1).legs;
+  const automaticLegs = buildDogPath(TWO_LAP_COURSE, 1).legs;
 
-  const { legs } = buildDogPath(moveControlPoint(twoLapCourse, 1, 0, { x: 8, y: 5 }), 1);
+  const { legs } = buildDogPath(moveControlPoint(TWO_LAP_COURSE, 1, 0, { x: 8, y: 5 }), 1);
 
   const differences = legs.map((leg, index) => Math.abs(leg.length - automaticLegs[index].length));
   expect(legs).toHaveLength(9);
@@ -68,7 +68,7 @@ test('a manual path that repeats obstacles is split into legs in running order',
 });
 
 test('a drag pulls a close neighbour along, but not a point on an obstacle', () => {
-  const course = addManualPath(straightCourse, createLinePoints([5, 7, 9, 11, 17]));
+  const course = addManualPath(STRAIGHT_COURSE, createLinePoints([5, 7, 9, 11, 17]));
 
   const updatedCourse = moveControlPoint(course, 1, 2, { x: 9, y: 12 });
 
@@ -76,13 +76,13 @@ test('a drag pulls a close neighbour along, but not a point on an obstacle', () 
 });
 
 test('a dragged control point is clamped to the ring', () => {
-  const course = moveControlPoint(straightCourse, 1, 0, { x: -3, y: 30 });
+  const course = moveControlPoint(STRAIGHT_COURSE, 1, 0, { x: -3, y: 30 });
 
   expect(getDogPathControlPoints(course, 1)[0]).toEqual({ x: 0, y: 24 });
 });
 
 test('moving an obstacle keeps a manual path', () => {
-  const course = moveControlPoint(straightCourse, 1, 1, { x: 11, y: 12 });
+  const course = moveControlPoint(STRAIGHT_COURSE, 1, 1, { x: 11, y: 12 });
 
   const updatedCourse = overrideObstacle(course, 2, { y: 20 });
 
@@ -90,7 +90,7 @@ test('moving an obstacle keeps a manual path', () => {
 });
 
 test('a control point is inserted into the nearest span', () => {
-  const course = addManualPath(straightCourse, createLinePoints([5, 11, 17]));
+  const course = addManualPath(STRAIGHT_COURSE, createLinePoints([5, 11, 17]));
 
   const updatedCourse = insertControlPoint(course, 1, { x: 15, y: 10 });
 
@@ -98,13 +98,13 @@ test('a control point is inserted into the nearest span', () => {
 });
 
 test('inserting control point 1,001 is refused', () => {
-  const course = addManualPath(straightCourse, THOUSAND_POINTS);
+  const course = addManualPath(STRAIGHT_COURSE, THOUSAND_POINTS);
 
   expect(() => insertControlPoint(course, 1, { x: 8, y: 11 })).toThrow(EditRefusedError);
 });
 
 test('control points can be removed down to the last two', () => {
-  const course = addManualPath(straightCourse, createLinePoints([5, 11, 17]));
+  const course = addManualPath(STRAIGHT_COURSE, createLinePoints([5, 11, 17]));
 
   const updatedCourse = removeControlPoint(removeControlPoint(course, 1, 1), 1, 1);
 
@@ -112,7 +112,7 @@ test('control points can be removed down to the last two', () => {
 });
 
 test('a reset restores the automatic path', () => {
-  const course = resetDogPath(moveControlPoint(straightCourse, 1, 1, { x: 11, y: 15 }), 1);
+  const course = resetDogPath(moveControlPoint(STRAIGHT_COURSE, 1, 1, { x: 11, y: 15 }), 1);
 
   expect(hasManualDogPath(course, 1)).toBe(false);
   expect(buildDogPath(course, 1).totalLength).toBeCloseTo(12);
@@ -125,7 +125,7 @@ test('an appended number extends a manual path and keeps its points', () => {
     { x: 11, y: 10 },
   ];
 
-  const course = extendManualDogPath(addManualPath(straightCourse, storedPoints), 1);
+  const course = extendManualDogPath(addManualPath(STRAIGHT_COURSE, storedPoints), 1);
 
   expect(getDogPathControlPoints(course, 1)).toEqual([...storedPoints, { x: 17, y: 10 }]);
 });
@@ -151,13 +151,13 @@ test.each([
 });
 
 test('a manual path that already reaches the appended number is not extended', () => {
-  const course = addManualPath(straightCourse, createLinePoints([5, 11, 17]));
+  const course = addManualPath(STRAIGHT_COURSE, createLinePoints([5, 11, 17]));
 
   expect(extendManualDogPath(course, 1)).toBe(course);
 });
 
 test('the part that led to a removed number is replaced by the leg to the appended one', () => {
-  const course = addManualPath(straightCourse, [
+  const course = addManualPath(STRAIGHT_COURSE, [
     ...createLinePoints([5, 11]),
     { x: 14, y: 12 },
     { x: 15, y: 18 },
@@ -169,7 +169,7 @@ test('the part that led to a removed number is replaced by the leg to the append
 });
 
 test('extending a full path stays within 1,000 points', () => {
-  const course = extendManualDogPath(addManualPath(straightCourse, THOUSAND_POINTS), 1);
+  const course = extendManualDogPath(addManualPath(STRAIGHT_COURSE, THOUSAND_POINTS), 1);
 
   const points = getDogPathControlPoints(course, 1);
 

@@ -3,16 +3,16 @@ import { overrideRules } from '@/dev/testing/courseOverrides';
 
 import { calculateCourseTimes } from './calculateCourseTimes';
 
-const thirtyMetreCourse = createNumberedCourse([{ x: 5 }, { x: 35 }]);
+const THIRTY_METRE_COURSE = createNumberedCourse([{ x: 5 }, { x: 35 }]);
 
 test.each([
   [3, 10],
   [4.2, 8],
   [null, null],
 ])('30 m at speed %s has a standard time of %s', (speed, expectedSeconds) => {
-  expect(calculateCourseTimes(overrideRules(thirtyMetreCourse, { speed }), 1).standardSeconds).toBe(
-    expectedSeconds,
-  );
+  expect(
+    calculateCourseTimes(overrideRules(THIRTY_METRE_COURSE, { speed }), 1).standardSeconds,
+  ).toBe(expectedSeconds);
 });
 
 test.each([
@@ -20,13 +20,13 @@ test.each([
   ['jumping', 10],
   ['hooper', 180],
 ] as const)('30 m of %s has a maximum time of %d s', (type, expectedSeconds) => {
-  expect(calculateCourseTimes({ ...thirtyMetreCourse, type }, 1).maximumSeconds).toBe(
+  expect(calculateCourseTimes({ ...THIRTY_METRE_COURSE, type }, 1).maximumSeconds).toBe(
     expectedSeconds,
   );
 });
 
 test('the rule set decides the maximum time before the course type', () => {
-  const course = overrideRules(thirtyMetreCourse, { ruleSet: 'fciJumping' });
+  const course = overrideRules(THIRTY_METRE_COURSE, { ruleSet: 'fciJumping' });
 
   expect(calculateCourseTimes(course, 1).maximumSeconds).toBe(10);
 });
@@ -38,7 +38,7 @@ test('100 ft at 10 ft/s has a standard time of 10 s', () => {
 });
 
 test('the maximum time is never below the standard time', () => {
-  expect(calculateCourseTimes(overrideRules(thirtyMetreCourse, { speed: 2 }), 1)).toEqual({
+  expect(calculateCourseTimes(overrideRules(THIRTY_METRE_COURSE, { speed: 2 }), 1)).toEqual({
     standardSeconds: 15,
     maximumSeconds: 15,
   });

@@ -3,12 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { TEST_CREDENTIALS } from '@/dev/InMemoryApiServer';
 import { createCourseFixture } from '@/dev/testing/courseFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
-import { fillField, pressControl } from '@/dev/testing/userActions';
-
-async function fillCredentials({ email, password }: typeof TEST_CREDENTIALS): Promise<void> {
-  await fillField('Email', email);
-  await fillField('Password', password);
-}
+import { fillCredentials, pressControl, signIn } from '@/dev/testing/userActions';
 
 async function submitRegistration(credentials: typeof TEST_CREDENTIALS): Promise<void> {
   await pressControl('Register', 'tab');
@@ -20,8 +15,7 @@ async function submitRegistration(credentials: typeof TEST_CREDENTIALS): Promise
 test('signing in shows the courses of the account', async () => {
   await renderApp({ isSignedIn: false, courses: [createCourseFixture()] });
 
-  await fillCredentials(TEST_CREDENTIALS);
-  await pressControl('Sign in');
+  await signIn(TEST_CREDENTIALS);
 
   expect(await screen.findByText('Spring Cup')).toBeVisible();
 });
@@ -29,11 +23,10 @@ test('signing in shows the courses of the account', async () => {
 test('the email may have capitals and surrounding spaces', async () => {
   await renderApp({ isSignedIn: false });
 
-  await fillCredentials({
+  await signIn({
     ...TEST_CREDENTIALS,
     email: ` ${TEST_CREDENTIALS.email.toUpperCase()} `,
   });
-  await pressControl('Sign in');
 
   expect(await screen.findByText('My courses')).toBeVisible();
 });
@@ -41,8 +34,7 @@ test('the email may have capitals and surrounding spaces', async () => {
 test('a wrong password shows an inline error', async () => {
   await renderApp({ isSignedIn: false });
 
-  await fillCredentials({ ...TEST_CREDENTIALS, password: 'another-password' });
-  await pressControl('Sign in');
+  await signIn({ ...TEST_CREDENTIALS, password: 'another-password' });
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/email or password/i);
 });
@@ -51,8 +43,7 @@ test('a network failure is reported and stores no token', async () => {
   const { services } = await renderApp({ isSignedIn: false });
   services.setOnline(false);
 
-  await fillCredentials(TEST_CREDENTIALS);
-  await pressControl('Sign in');
+  await signIn(TEST_CREDENTIALS);
 
   expect(await screen.findByText("Can't reach the server, try again")).toBeVisible();
   expect(await services.tokenStorage.readTokens()).toBeNull();

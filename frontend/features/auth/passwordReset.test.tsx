@@ -4,7 +4,7 @@ import { createInMemoryServices } from '@/dev/createInMemoryServices';
 import { TEST_CREDENTIALS, type InMemoryApiServer } from '@/dev/InMemoryApiServer';
 import { interceptRequests } from '@/dev/testing/interceptRequests';
 import { flushUpdates, renderApp } from '@/dev/testing/renderApp';
-import { fillField, pressControl } from '@/dev/testing/userActions';
+import { fillField, pressControl, signIn } from '@/dev/testing/userActions';
 
 async function requestResetLink(): Promise<{ server: InMemoryApiServer; path: string }> {
   const { server } = await renderApp({ isSignedIn: false });
@@ -22,9 +22,7 @@ test('the password chosen through a reset link signs in', async () => {
   await pressControl('Save password');
   await pressControl('Back to sign in');
 
-  await fillField('Email', TEST_CREDENTIALS.email);
-  await fillField('Password', 'changed-password');
-  await pressControl('Sign in');
+  await signIn({ ...TEST_CREDENTIALS, password: 'changed-password' });
 
   expect(await screen.findByText('My courses')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { layOutMap, tapMap } from '@/dev/testing/canvasGestures';
 import { createCourseFixture, createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { findButtonTexts } from '@/dev/testing/findButtonTexts';
-import { renderApp } from '@/dev/testing/renderApp';
+import { renderApp, type RenderedApp } from '@/dev/testing/renderApp';
 import { pressControl } from '@/dev/testing/userActions';
 import { getEntries } from '@/domain/course/getEntries';
 import type { Course } from '@/domain/course/types';
@@ -16,7 +16,7 @@ const COURSE = createNumberedCourse([
 const [JUMP_ENTRY, A_FRAME_ENTRY, TYRE_ENTRY] = getEntries(COURSE, 1);
 const BUILD_PATH = `/course/${COURSE.id}/build`;
 
-function renderBuildMode(course: Course = COURSE): ReturnType<typeof renderApp> {
+function renderBuildMode(course: Course = COURSE): Promise<RenderedApp> {
   return renderApp({ courses: [course], path: BUILD_PATH });
 }
 

@@ -15,8 +15,6 @@ const BUILD_PATH = `/course/${COURSE.id}/build`;
 const FIRST_JUMP = 'Placed: Jump at 5.0 / 10.0';
 const SECOND_JUMP = 'Placed: Jump at 12.0 / 10.0';
 
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
-
 async function renderChecklist(): Promise<RenderedApp> {
   const app = await renderApp({ courses: [COURSE], path: BUILD_PATH });
   await pressControl('Checklist', 'tab');
@@ -92,12 +90,12 @@ test('a tick no longer counts once its obstacle has moved', async () => {
 test.each([
   ['Clear', '0 of 3 placed'],
   ['Cancel', '1 of 3 placed'],
-])('answering %s when clearing the ticks leaves %s', async (answer, expectedProgress) => {
+])('answering %s when clearing the ticks leaves %s', async (buttonName, expectedProgress) => {
   await renderChecklist();
   await pressControl(FIRST_JUMP, 'checkbox');
 
   await pressControl('Clear ticks');
-  await pressControl(answer);
+  await pressControl(buttonName);
 
   expect(await screen.findByText(expectedProgress)).toBeOnTheScreen();
 });

@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createCourseFixture, createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { addUnnumberedObstacle, overrideRules } from '@/dev/testing/courseOverrides';
-import { flushUpdates } from '@/dev/testing/renderApp';
 import { renderEditor } from '@/dev/testing/renderEditor';
-import { fillField, pressControl } from '@/dev/testing/userActions';
+import { fillField, pressControl, submitField } from '@/dev/testing/userActions';
 import type { Course } from '@/domain/course/types';
 
 /** Its legs are 4 m and 26 m long. */
@@ -14,12 +13,6 @@ async function openChecksTab(openedCourse: Course, tabName: string): Promise<voi
   await renderEditor(openedCourse);
   await pressControl(/^Checks/);
   await pressControl(tabName, 'tab');
-}
-
-async function submitField(label: string, text: string): Promise<void> {
-  await fillField(label, text);
-  fireEvent(screen.getByLabelText(label), 'submitEditing');
-  await flushUpdates();
 }
 
 test('a course with no numbers says what to do first', async () => {

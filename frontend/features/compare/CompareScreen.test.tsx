@@ -4,7 +4,7 @@ import { layOutMap, tapMap } from '@/dev/testing/canvasGestures';
 import { createFixtureId, createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { overrideObstacle } from '@/dev/testing/courseOverrides';
 import { findButtonTexts } from '@/dev/testing/findButtonTexts';
-import { renderApp } from '@/dev/testing/renderApp';
+import { renderApp, type RenderedApp } from '@/dev/testing/renderApp';
 import { pressControl } from '@/dev/testing/userActions';
 import type { Course } from '@/domain/course/types';
 
@@ -28,14 +28,14 @@ const TARGET_COURSE = createNumberedCourse(
 );
 const COMPARE_PATH = `/compare/${SOURCE_COURSE.id}/${TARGET_COURSE.id}`;
 
-function renderCompare(targetOverrides: Partial<Course> = {}): ReturnType<typeof renderApp> {
+function renderCompare(targetOverrides: Partial<Course> = {}): Promise<RenderedApp> {
   return renderApp({
     courses: [SOURCE_COURSE, { ...TARGET_COURSE, ...targetOverrides }],
     path: COMPARE_PATH,
   });
 }
 
-async function renderPlan(targetOverrides: Partial<Course> = {}): ReturnType<typeof renderApp> {
+async function renderPlan(targetOverrides: Partial<Course> = {}): Promise<RenderedApp> {
   const app = await renderCompare(targetOverrides);
   await pressControl('Changeover plan', 'tab');
   return app;

@@ -2,9 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { tapCanvas } from '@/dev/testing/canvasGestures';
 import { createCourseFixture, createNumberedCourse } from '@/dev/testing/courseFixtures';
-import { flushUpdates } from '@/dev/testing/renderApp';
 import { renderEditor } from '@/dev/testing/renderEditor';
-import { fillField, pressControl } from '@/dev/testing/userActions';
+import { fillField, pressControl, submitField } from '@/dev/testing/userActions';
 import { setWindowSize, WINDOW_SIZES } from '@/dev/testing/windowSizes';
 
 const COURSE = createNumberedCourse([
@@ -21,12 +20,6 @@ async function openObstacleList(): Promise<void> {
 async function inspectObstacle(name: RegExp): Promise<void> {
   await openObstacleList();
   await pressControl(name);
-}
-
-async function submitField(label: string, text: string): Promise<void> {
-  await fillField(label, text);
-  fireEvent(screen.getByLabelText(label), 'submitEditing');
-  await flushUpdates();
 }
 
 test.each(['12.5', '12,5', ' 12.50 m '])(

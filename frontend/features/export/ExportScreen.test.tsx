@@ -30,7 +30,7 @@ async function renderExport(course: Course, query = ''): Promise<InMemoryService
 function listCaptureViewTexts(): string[] {
   return screen
     .getByTestId('capture-view', { includeHiddenElements: true })
-    .findAll(({ type }) => type === 'Text' || type === 'RNSVGTSpan')
+    .findAll(({ type }) => ['Text', 'RNSVGTSpan'].includes(String(type)))
     .map(({ props }) => props.content ?? props.children);
 }
 

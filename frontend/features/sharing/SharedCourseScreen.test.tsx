@@ -6,7 +6,7 @@ import { InMemoryApiServer, TEST_CREDENTIALS } from '@/dev/InMemoryApiServer';
 import { getMapLabels, layOutMap } from '@/dev/testing/canvasGestures';
 import { createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { flushUpdates, renderApp } from '@/dev/testing/renderApp';
-import { fillField, pressControl } from '@/dev/testing/userActions';
+import { pressControl, signIn } from '@/dev/testing/userActions';
 
 const SINGLE_SET_COURSE = createNumberedCourse(
   [
@@ -110,9 +110,7 @@ test('a visitor returns to the link after signing in', async () => {
   await renderApp({ ...seedShare('full'), isSignedIn: false });
 
   await pressControl('Sign in to Pawcours to save a copy');
-  await fillField('Email', TEST_CREDENTIALS.email);
-  await fillField('Password', TEST_CREDENTIALS.password);
-  await pressControl('Sign in');
+  await signIn(TEST_CREDENTIALS);
 
   expect(await screen.findByRole('button', { name: 'Save a copy' })).toBeOnTheScreen();
 });

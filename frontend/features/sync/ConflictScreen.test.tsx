@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createNumberedCourse } from '@/dev/testing/courseFixtures';
-import { renderApp } from '@/dev/testing/renderApp';
+import { renderApp, type RenderedApp } from '@/dev/testing/renderApp';
 import { fillField, pressControl } from '@/dev/testing/userActions';
 import type { Course } from '@/domain/course/types';
 
@@ -10,7 +10,7 @@ const PROPERTIES_PATH = `/course/${COURSE.id}/properties`;
 const CONFLICT_PATH = `/course/${COURSE.id}/conflict`;
 
 /** Renames the course to "Mine" offline while another device makes `remoteChanges`. */
-async function renderConflict(remoteChanges: Partial<Course>): ReturnType<typeof renderApp> {
+async function renderConflict(remoteChanges: Partial<Course>): Promise<RenderedApp> {
   const { server, services, user } = await renderApp({ courses: [COURSE], path: PROPERTIES_PATH });
   act(() => services.setOnline(false));
   await fillField('Title', 'Mine');

@@ -1,5 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
+import { flushPromises } from '@/dev/testing/flushPromises';
+
 import { connectivity } from './connectivity';
 
 jest.mock('expo-network', () => ({
@@ -9,10 +11,6 @@ jest.mock('expo-network', () => ({
 
 function emitNetworkState(isConnected: boolean): void {
   jest.mocked(addNetworkStateListener).mock.lastCall?.[0]({ isConnected });
-}
-
-function flushPromises(): Promise<unknown> {
-  return new Promise((resolve) => setTimeout(resolve));
 }
 
 test('the listener receives the initial state and each change, but no repeat', async () => {

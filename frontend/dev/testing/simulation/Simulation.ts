@@ -5,6 +5,7 @@ import { createSignedInServices } from '@/dev/testing/startLibrary';
 import type { Course } from '@/domain/course/types';
 import { resolveConflict } from '@/features/sync/engine/resolveConflict';
 
+import { flushPromises } from '../flushPromises';
 import type { SeededRandom } from './SeededRandom';
 import { SimulatedDevice } from './SimulatedDevice';
 
@@ -187,6 +188,6 @@ export class Simulation {
   ): Promise<void> {
     jest.setSystemTime(START_TIME_MS + Math.floor(performance.now()) + offsetMs);
     await step();
-    await new Promise((resolve) => setImmediate(resolve));
+    await flushPromises();
   }
 }

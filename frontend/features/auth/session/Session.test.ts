@@ -1,14 +1,13 @@
 import { getAccount } from '@/api/account';
 import { putCourse } from '@/api/courses';
 import type { InMemoryServices } from '@/dev/createInMemoryServices';
-import { InMemoryApiServer, TEST_CREDENTIALS } from '@/dev/InMemoryApiServer';
+import { InMemoryApiServer, OTHER_CREDENTIALS, TEST_CREDENTIALS } from '@/dev/InMemoryApiServer';
 import { createCourseFixture } from '@/dev/testing/courseFixtures';
+import { flushPromises } from '@/dev/testing/flushPromises';
 import { interceptRequests, type RequestControls } from '@/dev/testing/interceptRequests';
 import { createSignedInServices } from '@/dev/testing/startLibrary';
 
 import { Session, type Account } from './Session';
-
-const OTHER_CREDENTIALS = { email: 'trainer@example.com', password: 'other-password' };
 
 let server: InMemoryApiServer;
 let services: InMemoryServices;
@@ -20,10 +19,6 @@ async function restoreSession(): Promise<Session> {
   const restoredSession = new Session(services);
   await restoredSession.restore();
   return restoredSession;
-}
-
-function flushPromises(): Promise<void> {
-  return new Promise((resolve) => setImmediate(resolve));
 }
 
 beforeEach(async () => {

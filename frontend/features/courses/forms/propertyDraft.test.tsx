@@ -2,14 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_CREDENTIALS } from '@/dev/InMemoryApiServer';
 import { createCourseFixture, createObstacleFixture } from '@/dev/testing/courseFixtures';
-import { flushUpdates, renderApp } from '@/dev/testing/renderApp';
+import { flushUpdates, renderApp, type RenderedApp } from '@/dev/testing/renderApp';
 import { fillField, pressControl, signIn } from '@/dev/testing/userActions';
 import type { Course } from '@/domain/course/types';
 
 const COURSE = createCourseFixture({ width: 40, length: 24 });
 const PATH = `/course/${COURSE.id}/properties`;
 
-let app: Awaited<ReturnType<typeof renderApp>>;
+let app: RenderedApp;
 
 beforeEach(async () => {
   app = await renderApp({ courses: [COURSE], path: PATH });

@@ -1,6 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createCourseFixture, createFixtureId } from '@/dev/testing/courseFixtures';
+import {
+  createCourseFixture,
+  createCourseFixtures,
+  createFixtureId,
+} from '@/dev/testing/courseFixtures';
 import { renderApp } from '@/dev/testing/renderApp';
 import { fillField, pressControl } from '@/dev/testing/userActions';
 
@@ -13,7 +17,7 @@ const COURSES = [
     editedAt: '2027-01-03T10:00:00.000Z',
   },
   { title: 'Tuesday wraps', labels: ['training'], editedAt: '2027-01-02T10:00:00.000Z' },
-  { title: 'Coupe d’été', type: 'jumping', editedAt: '2027-01-01T10:00:00.000Z' },
+  { title: 'Coupe d’été', type: 'jumping' as const, editedAt: '2027-01-01T10:00:00.000Z' },
 ].map((overrides, index) => createCourseFixture({ id: createFixtureId(index), ...overrides }));
 
 function getListedTitles(): string[] {
@@ -78,9 +82,7 @@ test('a search without a match has its own state', async () => {
 });
 
 test('a library of 500 courses renders only the rows near the viewport', async () => {
-  const courses = Array.from({ length: 500 }, (_, index) =>
-    createCourseFixture({ id: createFixtureId(index) }),
-  );
+  const courses = createCourseFixtures(500);
 
   await renderApp({ courses });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createInMemoryStorage } from '@/dev/createInMemoryStorage';
-import { createCourseFixture, createFixtureId } from '@/dev/testing/courseFixtures';
+import { createCourseFixture, createCourseFixtures } from '@/dev/testing/courseFixtures';
 import type { Course } from '@/domain/course/types';
 import type { KeyValueStorage } from '@/platform/services';
 import { StorageWriteError } from '@/platform/StorageWriteError';
@@ -20,10 +20,6 @@ async function loadStore(): Promise<CourseStore> {
   const loadedStore = new CourseStore(storage, randomUUID);
   await loadedStore.load();
   return loadedStore;
-}
-
-function createCourses(length: number): Course[] {
-  return Array.from({ length }, (_, index) => createCourseFixture({ id: createFixtureId(index) }));
 }
 
 async function saveAndWait(course: Course): Promise<void> {
@@ -47,7 +43,7 @@ test('a saved course is pending and survives a restart', async () => {
 });
 
 test('saving in a library of 2,000 courses writes one key', async () => {
-  await store.addCourses(createCourses(2000));
+  await store.addCourses(createCourseFixtures(2000));
   const setItems = jest.spyOn(storage, 'setItems');
 
   await saveAndWait(COURSE);
@@ -114,7 +110,7 @@ describe('full storage', () => {
   });
 
   test('ends an import after the last stored batch', async () => {
-    const addition = store.addCourses(createCourses(250), () => (isStorageFull = true));
+    const addition = store.addCourses(createCourseFixtures(250), () => (isStorageFull = true));
 
     await expect(addition).rejects.toThrow(StorageWriteError);
     expect(store.getRecords()).toHaveLength(100);
@@ -122,7 +118,7 @@ describe('full storage', () => {
 });
 
 describe('an unreadable record', () => {
-  beforeEach(() => store.addCourses([COURSE, ...createCourses(2)]));
+  beforeEach(() => store.addCourses([COURSE, ...createCourseFixtures(2)]));
 
   test.each<[string, (value: string) => string]>([
     ['truncated JSON', (value) => value.slice(0, 50)],

@@ -3,14 +3,10 @@ import { SYNCED_COURSE, SyncFixture } from '@/dev/testing/SyncFixture';
 let fixture: SyncFixture;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   fixture = await SyncFixture.create();
 });
 
-afterEach(() => {
-  fixture.library.stop();
-  jest.useRealTimers();
-});
+afterEach(() => fixture.dispose());
 
 /** Closes the socket first. Its reconnection takes at least a second. */
 async function editRemotelyWithoutEvent(title: string): Promise<void> {

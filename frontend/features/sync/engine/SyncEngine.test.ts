@@ -1,27 +1,19 @@
-import { createFixtureId } from '@/dev/testing/courseFixtures';
-import { SYNCED_COURSE, SyncFixture } from '@/dev/testing/SyncFixture';
+import { createCourseFixtures, createFixtureId } from '@/dev/testing/courseFixtures';
+import { SyncFixture } from '@/dev/testing/SyncFixture';
 import type { Course } from '@/domain/course/types';
 
 let fixture: SyncFixture;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   fixture = await SyncFixture.create();
 });
 
-afterEach(() => {
-  fixture.library.stop();
-  jest.useRealTimers();
-});
-
-function createCourses(length: number): Course[] {
-  return Array.from({ length }, (_, index) => ({ ...SYNCED_COURSE, id: createFixtureId(index) }));
-}
+afterEach(() => fixture.dispose());
 
 describe('push', () => {
   test('an edit made during a long upload is sent with the next batch', async () => {
     const deliverResponse = fixture.network.delayNextResponse('PUT');
-    await fixture.library.store.addCourses(createCourses(50));
+    await fixture.library.store.addCourses(createCourseFixtures(50));
     await jest.advanceTimersByTimeAsync(1000);
 
     fixture.editLocally({ title: 'Final' });
@@ -150,7 +142,7 @@ describe('pull', () => {
       completedCounts.add(progress?.completedCount),
     );
 
-    fixture.server.seedCourses(fixture.userId, createCourses(250));
+    fixture.server.seedCourses(fixture.userId, createCourseFixtures(250));
     await fixture.syncNow();
 
     expect([...completedCounts]).toEqual([undefined, 100, 200]);

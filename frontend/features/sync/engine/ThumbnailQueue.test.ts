@@ -1,4 +1,4 @@
-import { createFixtureId } from '@/dev/testing/courseFixtures';
+import { createCourseFixtures } from '@/dev/testing/courseFixtures';
 import { SYNCED_COURSE, SyncFixture } from '@/dev/testing/SyncFixture';
 import type { Course } from '@/domain/course/types';
 
@@ -9,16 +9,12 @@ let fixture: SyncFixture;
 let capture: jest.Mock<Promise<Uint8Array>, [Course]>;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   fixture = await SyncFixture.create();
   capture = jest.fn().mockResolvedValue(PNG);
   fixture.library.sync.thumbnailQueue.registerCapture(capture);
 });
 
-afterEach(() => {
-  fixture.library.stop();
-  jest.useRealTimers();
-});
+afterEach(() => fixture.dispose());
 
 async function editAndWaitForThumbnail(title = 'Mine'): Promise<void> {
   fixture.editLocally({ title });
@@ -102,10 +98,7 @@ test('an edit during an upload syncs, and is captured afterwards', async () => {
 });
 
 test('after a large import, one course is captured every 10 s', async () => {
-  const courses = Array.from({ length: 100 }, (_, index) => ({
-    ...SYNCED_COURSE,
-    id: createFixtureId(index),
-  }));
+  const courses = createCourseFixtures(100);
 
   await fixture.library.store.addCourses(courses);
   await jest.advanceTimersByTimeAsync(30_000);

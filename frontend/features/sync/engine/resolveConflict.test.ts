@@ -9,14 +9,10 @@ const DELETION = { deletedAt: '2027-04-17T10:00:00.000Z' };
 let fixture: SyncFixture;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   fixture = await SyncFixture.create();
 });
 
-afterEach(() => {
-  fixture.library.stop();
-  jest.useRealTimers();
-});
+afterEach(() => fixture.dispose());
 
 async function editOnBothSides(
   localChanges: Partial<Course>,

@@ -5,15 +5,11 @@ let fixture: SyncFixture;
 let restoreBackup: () => void;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   fixture = await SyncFixture.create();
   restoreBackup = fixture.server.createBackup(fixture.userId);
 });
 
-afterEach(() => {
-  fixture.library.stop();
-  jest.useRealTimers();
-});
+afterEach(() => fixture.dispose());
 
 /** The first sync finds the new epoch, and the second uploads. */
 async function syncAfterRestore(): Promise<void> {
