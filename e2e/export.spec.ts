@@ -93,7 +93,7 @@ test('a PNG can be exported offline', async ({ page, context, account }) => {
   expect(png.width).toBe(2400);
 });
 
-test('Print prints the sheet without the rest of the page', async ({ page, account }) => {
+test('Print sends the printout without the rest of the page', async ({ page, account }) => {
   await openExport(page, account);
   const printButton = page.getByRole('button', { name: 'Print' });
 

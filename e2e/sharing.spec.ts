@@ -3,10 +3,16 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '@/api/types';
 import { createNumberedCourse } from '@/dev/testing/courseFixtures';
 
-import { fetchCourses, registerAccount, requestApi, seedCourse, type Account } from './support/api';
+import {
+  type Account,
+  fetchCourses,
+  registerAccount,
+  seedCourse,
+  seedShareLink,
+} from './support/api';
 import { expect, test } from './support/fixtures';
 import { API_URL, BASE_URL } from './support/settings';
-import { signIn } from './support/signIn';
+import { signIn, submitCredentials } from './support/signIn';
 
 const COURSE = createNumberedCourse(
   [
@@ -24,9 +30,7 @@ async function seedShare(
   title = COURSE.title,
 ): Promise<string> {
   await seedCourse(account, { ...COURSE, title });
-  const response = await requestApi('PUT', `/courses/${COURSE.id}/shares/${kind}`, { account });
-  const { token } = await response.json();
-  return `/s/${token}`;
+  return seedShareLink(account, COURSE.id, kind);
 }
 
 async function openShareSheet(page: Page): Promise<void> {
@@ -99,9 +103,7 @@ test('a visitor signs in, returns to the link and saves a copy', async ({ page, 
   await page.goto(await seedShare(account, 'crew'));
 
   await page.getByRole('button', { name: 'Sign in to Pawcours to save a copy' }).click();
-  await page.locator('input[type="email"]').fill(visitor.email);
-  await page.locator('input[type="password"]').fill(visitor.password);
-  await page.keyboard.press('Enter');
+  await submitCredentials(page, visitor);
   await page.getByRole('button', { name: 'Save a copy', exact: true }).click();
 
   await expect

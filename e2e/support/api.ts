@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { components } from '@/api/schema.generated';
+import type { Schemas } from '@/api/types';
 import type { Course } from '@/domain/course/types';
 
 import { API_URL } from './settings';
-
-type Schemas = components['schemas'];
 
 export type Credentials = { email: string; password: string };
 export type Account = Credentials & { token: string };
@@ -57,4 +55,15 @@ export async function fetchCourses(account: Account): Promise<Schemas['ServerCou
   const response = await requestApi('GET', '/courses', { account });
   const { courses } = await response.json();
   return courses;
+}
+
+/** Creates a link of `kind` to a stored course, and returns the path of its page. */
+export async function seedShareLink(
+  account: Account,
+  courseId: string,
+  kind: Schemas['ShareKind'],
+): Promise<string> {
+  const response = await requestApi('PUT', `/courses/${courseId}/shares/${kind}`, { account });
+  const { token } = await response.json();
+  return `/s/${token}`;
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { convertToPathUnits } from '@/components/course-map/svgPathData';
 import type { Point } from '@/domain/course/types';
-import { interpolatePoints, rotatePoint } from '@/domain/geometry/vector';
+import { interpolatePoints } from '@/domain/geometry/vector';
 
 /** A position in the browser's viewport, in CSS pixels. */
 type PagePosition = { x: number; y: number };
@@ -57,7 +57,7 @@ export async function tapCanvas(page: Page, point: Point): Promise<void> {
 }
 
 /** Drags one finger through viewport positions. */
-export function dragFinger(page: Page, ...positions: PagePosition[]): Promise<void> {
+function dragFinger(page: Page, ...positions: PagePosition[]): Promise<void> {
   const frames = positions
     .slice(1)
     .flatMap((end, index) =>
@@ -78,32 +78,10 @@ export function lassoCanvas(page: Page, from: Point, to: Point): Promise<void> {
   return dragCanvas(page, from, { x: to.x, y: from.y }, to, { x: from.x, y: to.y });
 }
 
-/** Drags the selection's rotate handle anticlockwise by `degrees` around `pivot`. */
-export async function dragRotateHandle(
-  page: Page,
-  pivot: Point,
-  degrees: number,
-  stepCount = STEPS_PER_SEGMENT,
-): Promise<void> {
-  const start = await locateHandle(page, 'rotate');
-  const center = await locatePoint(page, pivot);
-  await sendTouches(
-    page,
-    listStepFractions(stepCount).map((fraction) => [
-      rotatePoint(start, center, -degrees * fraction),
-    ]),
-  );
-}
-
 /** Spreads two fingers by `zoomFactor` around a ring coordinate. */
-export async function pinchCanvas(
-  page: Page,
-  point: Point,
-  zoomFactor: number,
-  stepCount = STEPS_PER_SEGMENT,
-): Promise<void> {
+export async function pinchCanvas(page: Page, point: Point, zoomFactor: number): Promise<void> {
   const { x, y } = await locatePoint(page, point);
-  const frames = listStepFractions(stepCount).map((fraction) => {
+  const frames = listStepFractions(STEPS_PER_SEGMENT).map((fraction) => {
     const spread = 40 * (1 + (zoomFactor - 1) * fraction);
     return [
       { x: x - spread, y },

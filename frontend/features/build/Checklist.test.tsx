@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createCourseFixture, createNumberedCourse } from '@/dev/testing/courseFixtures';
 import { findButtonTexts } from '@/dev/testing/findButtonTexts';
-import { renderApp } from '@/dev/testing/renderApp';
+import { renderApp, type RenderedApp } from '@/dev/testing/renderApp';
 import { pressControl } from '@/dev/testing/userActions';
 import type { Course } from '@/domain/course/types';
 
