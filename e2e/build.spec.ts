@@ -5,7 +5,7 @@ import { locatePoint } from './support/canvas';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/signIn';
 
-const course = createNumberedCourse(
+const COURSE = createNumberedCourse(
   Array.from({ length: 30 }, (_, index) => ({
     x: 5 + (index % 6) * 6,
     y: 4 + Math.floor(index / 6) * 4,
@@ -13,9 +13,9 @@ const course = createNumberedCourse(
 );
 
 test('clicking the map in Build mode scrolls to the whole open row', async ({ page, account }) => {
-  await seedCourse(account, course);
+  await seedCourse(account, COURSE);
   await signIn(page, account);
-  await page.goto(`/course/${course.id}/build`);
+  await page.goto(`/course/${COURSE.id}/build`);
 
   const { x, y } = await locatePoint(page, { x: 17, y: 20 });
   await page.mouse.click(x, y);
@@ -25,9 +25,9 @@ test('clicking the map in Build mode scrolls to the whole open row', async ({ pa
 });
 
 test('Tab visits the rows of Build mode in order', async ({ page, account }) => {
-  await seedCourse(account, course);
+  await seedCourse(account, COURSE);
   await signIn(page, account);
-  await page.goto(`/course/${course.id}/build`);
+  await page.goto(`/course/${COURSE.id}/build`);
   await page.getByRole('button', { name: /^1 Jump/ }).focus();
 
   for (let number = 2; number <= 30; number++) {

@@ -10,7 +10,7 @@ import { signIn } from './support/signIn';
 
 const FIRST_JUMP = { x: 14, y: 12 };
 const SECOND_JUMP = { x: 20, y: 12 };
-const course = createNumberedCourse([FIRST_JUMP, SECOND_JUMP]);
+const COURSE = createNumberedCourse([FIRST_JUMP, SECOND_JUMP]);
 
 /** Returns the distance between the jumps in CSS pixels. */
 async function measureJumpSpacing(page: Page): Promise<number> {
@@ -18,9 +18,9 @@ async function measureJumpSpacing(page: Page): Promise<number> {
 }
 
 test.beforeEach(async ({ page, account }) => {
-  await seedCourse(account, course);
+  await seedCourse(account, COURSE);
   await signIn(page, account);
-  await page.getByText(course.title).click();
+  await page.getByText(COURSE.title).click();
   await expect(page.getByTestId('map-number')).toHaveText(['1', '2']);
 });
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import ColliePortrait from '@/components/illustrations/ColliePortrait';
 import { SPACING } from '@/constants/theme';
 
 import AppText from './AppText';
 import Button from './Button';
 import type { IconName } from './Icon';
-import ColliePortrait from './illustrations/ColliePortrait';
 import { useLayout } from './useLayout';
 
 const SHORT_WINDOW_HEIGHT = 700;

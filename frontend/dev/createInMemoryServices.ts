@@ -27,7 +27,6 @@ export type InMemoryServices = Services & {
   /** Sets the result of `files.pickFile`. Null cancels the picker. */
   setPickedFile: (file: { name: string; text: string; byteCount?: number } | null) => void;
   setDeviceLocales: (locales: string[]) => void;
-  getHapticCount: () => number;
   isScreenKeptAwake: () => boolean;
 };
 
@@ -51,7 +50,6 @@ export function createInMemoryServices(server: ConnectionFactory): InMemoryServi
   let pickedFile: PickedFile | null = null;
   let clipboardText = '';
   let deviceLocales = ['en-GB'];
-  let hapticCount = 0;
   let wakeLockCount = 0;
 
   return {
@@ -93,7 +91,7 @@ export function createInMemoryServices(server: ConnectionFactory): InMemoryServi
     createId: createSequentialId,
     getDeviceLocales: () => deviceLocales,
     setPageLanguage: () => undefined,
-    playHaptic: () => void (hapticCount += 1),
+    playHaptic: () => undefined,
     keepScreenAwake() {
       wakeLockCount += 1;
       return () => void (wakeLockCount -= 1);
@@ -116,7 +114,6 @@ export function createInMemoryServices(server: ConnectionFactory): InMemoryServi
       };
     },
     setDeviceLocales: (locales) => void (deviceLocales = locales),
-    getHapticCount: () => hapticCount,
     isScreenKeptAwake: () => wakeLockCount > 0,
   };
 }

@@ -11,7 +11,7 @@ import { createI18n } from '@/locales/createI18n';
 import CourseMap from './CourseMap';
 import type { MapContentProps } from './MapContent';
 
-const course = createNumberedCourse([
+const COURSE = createNumberedCourse([
   { x: 10, y: 10 },
   { kind: 'aFrame', x: 20, y: 10 },
 ]);
@@ -27,27 +27,27 @@ function renderMap(props: MapContentProps): void {
 }
 
 test('a map without a set shows neither numbers nor a path', () => {
-  renderMap({ course, setNo: null });
+  renderMap({ course: COURSE, setNo: null });
 
   expect(getMapLabels('number')).toEqual([]);
   expect(screen.queryByTestId('dog-path')).toBeNull();
 });
 
 test('hiding the dog path keeps the numbers', () => {
-  renderMap({ course, visiblePaths: { dog: false, judge: true, handler: true } });
+  renderMap({ course: COURSE, visiblePaths: { dog: false, judge: true, handler: true } });
 
   expect(getMapLabels('number')).toEqual(['1', '2']);
   expect(screen.queryByTestId('dog-path')).toBeNull();
 });
 
 test('leg lengths are in the units of the course', () => {
-  renderMap({ course: { ...course, units: 'ft' }, showLegLengths: true });
+  renderMap({ course: { ...COURSE, units: 'ft' }, showLegLengths: true });
 
   expect(getMapLabels('legLength')).toEqual(['26.0']);
 });
 
 test('coordinates give the centre of a jump and both ends of a plank, from the chosen corner', () => {
-  renderMap({ course, showCoordinates: true, rulerOrigin: 'topRight' });
+  renderMap({ course: COURSE, showCoordinates: true, rulerOrigin: 'topRight' });
 
   expect(getMapLabels('coordinates')).toEqual(['30.0 / 14.0', '22.1 / 14.0', '17.9 / 14.0']);
 });

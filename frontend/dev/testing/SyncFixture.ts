@@ -1,9 +1,9 @@
 import type { ServerCourse } from '@/api/types';
-import type { InMemoryServices } from '@/dev/createInMemoryServices';
-import { InMemoryApiServer } from '@/dev/InMemoryApiServer';
 import type { Course } from '@/domain/course/types';
 import type { CourseRecord } from '@/features/courses/store/courseRecord';
 
+import type { InMemoryServices } from '../createInMemoryServices';
+import { InMemoryApiServer } from '../InMemoryApiServer';
 import { createCourseFixture } from './courseFixtures';
 import { interceptRequests, type RequestControls } from './interceptRequests';
 import { createSignedInServices, startLibrary, type RunningLibrary } from './startLibrary';

@@ -1,7 +1,8 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
-import { sendResponse } from '@/dev/api-server/createHttpAdapter';
 import type { ServerConnection } from '@/platform/services';
+
+import { sendResponse } from '../api-server/createHttpAdapter';
 
 type Interceptor = (
   config: InternalAxiosRequestConfig,

@@ -1,9 +1,10 @@
-import { createInMemoryServices, type InMemoryServices } from '@/dev/createInMemoryServices';
-import type { InMemoryApiServer } from '@/dev/InMemoryApiServer';
 import { Session } from '@/features/auth/session/Session';
 import { CourseStore } from '@/features/courses/store/CourseStore';
 import { LibrarySync } from '@/features/sync/engine/LibrarySync';
 import type { Services } from '@/platform/services';
+
+import { createInMemoryServices, type InMemoryServices } from '../createInMemoryServices';
+import type { InMemoryApiServer } from '../InMemoryApiServer';
 
 export type RunningLibrary = {
   session: Session;

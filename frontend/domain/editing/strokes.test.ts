@@ -84,8 +84,11 @@ describe('eraseStrokes', () => {
     ).toEqual([]);
   });
 
-  test('keeps strokes of other kinds and sets', () => {
+  test('keeps strokes of other kinds', () => {
     expect(eraseStrokes(course, 1, ['handler'], LINE, 0.5)).toBe(course);
+  });
+
+  test('keeps strokes of other sets', () => {
     expect(eraseStrokes(course, 2, ['judge'], LINE, 0.5)).toBe(course);
   });
 });

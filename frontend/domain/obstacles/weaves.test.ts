@@ -9,5 +9,8 @@ test('new weaves have 12 poles', () => {
 
 test('six poles are stored as a length of 3 m', () => {
   expect(getWeaveLength(6)).toBe(3);
+});
+
+test('weaves of 3 m have six poles', () => {
   expect(getWeavePoleCount(createObstacleFixture({ kind: 'weaves', length: 3 }))).toBe(6);
 });

@@ -7,7 +7,7 @@ import { fillField, pressControl, submitField } from '@/dev/testing/userActions'
 import type { Course } from '@/domain/course/types';
 
 /** Its legs are 4 m and 26 m long. */
-const course = createNumberedCourse([{ x: 5 }, { x: 9 }, { x: 35 }]);
+const COURSE = createNumberedCourse([{ x: 5 }, { x: 9 }, { x: 35 }]);
 
 async function openChecksTab(openedCourse: Course, tabName: string): Promise<void> {
   await renderEditor(openedCourse);
@@ -22,7 +22,7 @@ test('a course with no numbers says what to do first', async () => {
 });
 
 test('choosing a rule set lists findings with the measured value and the limit', async () => {
-  await openChecksTab(course, 'Findings');
+  await openChecksTab(COURSE, 'Findings');
 
   await pressControl('Choose a rule set');
   await pressControl('FCI agility', 'radio');
@@ -36,14 +36,14 @@ test('choosing a rule set lists findings with the measured value and the limit',
 });
 
 test('the chip counts the findings', async () => {
-  await renderEditor(overrideRules(course, { minGap: 5, maxGap: 9 }));
+  await renderEditor(overrideRules(COURSE, { minGap: 5, maxGap: 9 }));
 
   expect(screen.getByRole('button', { name: 'Checks: 2 findings' })).toBeOnTheScreen();
 });
 
 test('pressing a finding closes the sheet and shows it on the map', async () => {
   const message = 'The path from 2 to 3 runs through another obstacle (Table).';
-  await openChecksTab(addUnnumberedObstacle(course, { kind: 'table', x: 20 }), 'Findings');
+  await openChecksTab(addUnnumberedObstacle(COURSE, { kind: 'table', x: 20 }), 'Findings');
 
   await pressControl(message);
 
@@ -52,7 +52,7 @@ test('pressing a finding closes the sheet and shows it on the map', async () => 
 });
 
 test('a limit is typed and reported in the units of the course', async () => {
-  await openChecksTab({ ...course, units: 'ft' }, 'Rules');
+  await openChecksTab({ ...COURSE, units: 'ft' }, 'Rules');
 
   await submitField('Min. gap (ft)', '18,5 ft');
   await pressControl('Findings', 'tab');
@@ -63,7 +63,7 @@ test('a limit is typed and reported in the units of the course', async () => {
 });
 
 test('a typed limit applies when the sheet closes before it is submitted', async () => {
-  await openChecksTab(course, 'Rules');
+  await openChecksTab(COURSE, 'Rules');
 
   await fillField('Max. gap (m)', '9');
   await pressControl('Close');
@@ -72,7 +72,7 @@ test('a typed limit applies when the sheet closes before it is submitted', async
 });
 
 test('emptying a limit turns it off', async () => {
-  await openChecksTab(overrideRules(course, { maxGap: 9 }), 'Rules');
+  await openChecksTab(overrideRules(COURSE, { maxGap: 9 }), 'Rules');
 
   await submitField('Max. gap (m)', '');
   await pressControl('Findings', 'tab');
@@ -81,7 +81,7 @@ test('emptying a limit turns it off', async () => {
 });
 
 test('a maximum below the minimum is refused with the allowed range', async () => {
-  await openChecksTab(overrideRules(course, { minLength: 100 }), 'Rules');
+  await openChecksTab(overrideRules(COURSE, { minLength: 100 }), 'Rules');
 
   await submitField('Max. length (m)', '22');
 
@@ -107,7 +107,7 @@ test.each([
   ['m', '3'],
   ['ft', '10'],
 ] as const)('a speed in %s per second gives the standard course time', async (units, speed) => {
-  await openChecksTab({ ...course, units }, 'Time');
+  await openChecksTab({ ...COURSE, units }, 'Time');
 
   await submitField(`Speed (${units}/s)`, speed);
 
@@ -115,7 +115,7 @@ test.each([
 });
 
 test('a speed that the server would refuse is refused with the allowed range', async () => {
-  await openChecksTab(course, 'Time');
+  await openChecksTab(COURSE, 'Time');
 
   await submitField('Speed (m/s)', '35');
 

@@ -7,8 +7,9 @@ import { registerUser } from '@/api/auth';
 import { AuthorizedClient } from '@/api/AuthorizedClient';
 import { createApiClient } from '@/api/createApiClient';
 import type { Schemas } from '@/api/types';
-import { InMemoryApiServer } from '@/dev/InMemoryApiServer';
 import type { AuthTokens, ServerConnection } from '@/platform/services';
+
+import { InMemoryApiServer } from '../../InMemoryApiServer';
 
 export type ContractAccount = Schemas['AuthResponse'] & {
   credentials: Schemas['LoginRequest'];

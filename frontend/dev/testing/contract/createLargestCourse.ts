@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { createCourseFixture, createObstacleFixture } from '@/dev/testing/courseFixtures';
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course, CoursePath, PathKind } from '@/domain/course/types';
+
+import { createCourseFixture, createObstacleFixture } from '../courseFixtures';
 
 /** Millimetre precision with two integer digits is the longest coordinate that an edit stores. */
 const POINT = { x: 23.456, y: 12.345 };

@@ -1,8 +1,9 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
 
-import type { InMemoryServices } from '@/dev/createInMemoryServices';
-import { startLibrary, type RunningLibrary } from '@/dev/testing/startLibrary';
 import type { StorageEntry } from '@/platform/services';
+
+import type { InMemoryServices } from '../../createInMemoryServices';
+import { startLibrary, type RunningLibrary } from '../startLibrary';
 
 /** A request on its way to the server, or a response on its way back. */
 type Message = {

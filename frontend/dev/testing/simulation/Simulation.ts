@@ -1,11 +1,11 @@
 import type { ServerCourse } from '@/api/types';
-import { InMemoryApiServer } from '@/dev/InMemoryApiServer';
-import { createCourseFixture, createObstacleFixture } from '@/dev/testing/courseFixtures';
-import { createSignedInServices } from '@/dev/testing/startLibrary';
 import type { Course } from '@/domain/course/types';
 import { resolveConflict } from '@/features/sync/engine/resolveConflict';
 
+import { InMemoryApiServer } from '../../InMemoryApiServer';
+import { createCourseFixture, createObstacleFixture } from '../courseFixtures';
 import { flushPromises } from '../flushPromises';
+import { createSignedInServices } from '../startLibrary';
 import type { SeededRandom } from './SeededRandom';
 import { SimulatedDevice } from './SimulatedDevice';
 

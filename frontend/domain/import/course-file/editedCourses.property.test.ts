@@ -13,13 +13,13 @@ import { addStroke, eraseStrokes } from '@/domain/editing/strokes';
 import { moveObstacles, rotateObstacles } from '@/domain/editing/transformObstacles';
 import { createExampleCourse } from '@/domain/examples/createExampleCourse';
 import type { Pose } from '@/domain/geometry/vector';
-import { parseCourseImport } from '@/domain/import/parseCourseImport';
 import { insertNumber } from '@/domain/numbering/entries';
 import { copyNumberSet, deleteNumberSet, reverseNumberSet } from '@/domain/numbering/numberSets';
 import { createObstacle } from '@/domain/obstacles/createObstacle';
 import { OBSTACLE_KINDS } from '@/domain/obstacles/obstacleSpecs';
 import { insertControlPoint, moveControlPoint } from '@/domain/path/manualDogPath';
 
+import { parseCourseImport } from '../parseCourseImport';
 import { serializeCourseFile } from './serializeCourseFile';
 
 const coordinateArbitrary = fc.integer({ min: -300, max: 700 }).map((value) => value / 7);

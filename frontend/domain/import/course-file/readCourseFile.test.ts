@@ -1,8 +1,8 @@
 import courseFileV1 from '@/dev/testing/course-file-v1.json';
 import { createCourseFixture, createFixtureId } from '@/dev/testing/courseFixtures';
 import { getImportRefusal } from '@/dev/testing/importFixtures';
-import { parseCourseImport } from '@/domain/import/parseCourseImport';
 
+import { parseCourseImport } from '../parseCourseImport';
 import { serializeCourseFile } from './serializeCourseFile';
 
 const VERSION_1_TEXT = JSON.stringify(courseFileV1, null, 2);

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
 import { COURSE_SCHEMA_VERSION } from '@/domain/course/createCourse';
-import { createExcerpt } from '@/domain/import/createExcerpt';
-import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
-import { parseJson } from '@/domain/import/parseJson';
-import { parseWithSchema } from '@/domain/import/parseWithSchema';
-import type { CourseSource } from '@/domain/import/types';
 
+import { createExcerpt } from '../createExcerpt';
+import { ImportRefusedError } from '../ImportRefusedError';
+import { parseJson } from '../parseJson';
+import { parseWithSchema } from '../parseWithSchema';
+import type { CourseSource } from '../types';
 import { validateCourse } from './validateCourse';
 
 /** Also matches typographic quotes, so that such a file is reported as damaged, not as unknown. */

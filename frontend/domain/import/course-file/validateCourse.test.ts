@@ -4,8 +4,8 @@ import {
   VALID_COURSE_CASES,
 } from '@/dev/testing/courseValidationCases';
 import { getImportRefusal } from '@/dev/testing/importFixtures';
-import type { ImportRefusal } from '@/domain/import/types';
 
+import type { ImportRefusal } from '../types';
 import { serializeCourseFile } from './serializeCourseFile';
 
 function getCourseRefusal(overrides: object): ImportRefusal | null {

@@ -1,11 +1,11 @@
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course } from '@/domain/course/types';
 import { getDistanceToRingEdge } from '@/domain/geometry/getDistanceToRingEdge';
-import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
-import { parseWithSchema } from '@/domain/import/parseWithSchema';
-import { assertCourseByteCount } from '@/domain/import/sizeLimits';
 import { isNumberable } from '@/domain/obstacles/obstacleSpecs';
 
+import { ImportRefusedError } from '../ImportRefusedError';
+import { parseWithSchema } from '../parseWithSchema';
+import { assertCourseByteCount } from '../sizeLimits';
 import { COURSE_SCHEMA } from './courseSchema';
 
 /** The server's 1 mm, plus floating-point error. */

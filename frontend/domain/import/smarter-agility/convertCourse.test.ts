@@ -1,5 +1,6 @@
 import { createSmarterAgilityText } from '@/dev/testing/importFixtures';
-import { parseCourseImport } from '@/domain/import/parseCourseImport';
+
+import { parseCourseImport } from '../parseCourseImport';
 
 test('the properties are read, with the type from the settings', () => {
   const text = createSmarterAgilityText({

@@ -1,6 +1,6 @@
 import { createCourse } from '@/domain/course/createCourse';
-import type { CourseWarning, ImportOptions, ParsedCourse } from '@/domain/import/types';
 
+import type { CourseWarning, ImportOptions, ParsedCourse } from '../types';
 import { convertNumberSets } from './convertNumberSets';
 import { convertObstacles } from './convertObstacles';
 import { convertProperties } from './convertProperties';

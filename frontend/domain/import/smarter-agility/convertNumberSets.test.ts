@@ -1,6 +1,7 @@
 import { createSmarterAgilityText, getImportRefusal } from '@/dev/testing/importFixtures';
 import { getEntries } from '@/domain/course/getEntries';
-import { parseCourseImport } from '@/domain/import/parseCourseImport';
+
+import { parseCourseImport } from '../parseCourseImport';
 
 const JUMP_ID = 1;
 const SEESAW_ID = 2;

@@ -1,9 +1,9 @@
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { EntryPosition, NumberEntry, NumberSet, Obstacle } from '@/domain/course/types';
-import { createExcerpt } from '@/domain/import/createExcerpt';
-import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
-import type { CourseWarning } from '@/domain/import/types';
 
+import { createExcerpt } from '../createExcerpt';
+import { ImportRefusedError } from '../ImportRefusedError';
+import type { CourseWarning } from '../types';
 import type { SourceNumber, SourceSettings } from './sourceSchemas';
 
 const SET_KEY_PATTERN = /^n([1-9])$/;

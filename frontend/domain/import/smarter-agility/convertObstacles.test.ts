@@ -1,5 +1,6 @@
 import { createSmarterAgilityText, getImportRefusal } from '@/dev/testing/importFixtures';
-import { parseCourseImport } from '@/domain/import/parseCourseImport';
+
+import { parseCourseImport } from '../parseCourseImport';
 
 const POSE = { x: 200, y: 200, angle: 0 };
 

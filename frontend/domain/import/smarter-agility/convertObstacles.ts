@@ -3,12 +3,12 @@ import type { Obstacle, ObstacleKind, RingSize } from '@/domain/course/types';
 import { roundRotation } from '@/domain/geometry/angle';
 import { clampPointToRing } from '@/domain/geometry/clampPointToRing';
 import { getDistance } from '@/domain/geometry/vector';
-import { createExcerpt } from '@/domain/import/createExcerpt';
-import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
-import { parseWithSchema } from '@/domain/import/parseWithSchema';
-import type { CourseWarning } from '@/domain/import/types';
 import { createObstacle } from '@/domain/obstacles/createObstacle';
 
+import { createExcerpt } from '../createExcerpt';
+import { ImportRefusedError } from '../ImportRefusedError';
+import { parseWithSchema } from '../parseWithSchema';
+import type { CourseWarning } from '../types';
 import type { RingFrame } from './createRingFrame';
 import { fitTunnel, isCloseFit } from './fitTunnel';
 import { RIGID_OBSTACLE_SCHEMA, TUNNEL_SCHEMA, type SourceSettings } from './sourceSchemas';

@@ -1,12 +1,12 @@
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course, CourseType } from '@/domain/course/types';
-import { createExcerpt } from '@/domain/import/createExcerpt';
-import type { CourseWarning } from '@/domain/import/types';
 import { cleanText } from '@/domain/text/cleanText';
 import { removeDuplicateTexts } from '@/domain/text/removeDuplicateTexts';
 import { truncateText } from '@/domain/text/truncateText';
 import { isCalendarDate } from '@/domain/units/calendarDate';
 
+import { createExcerpt } from '../createExcerpt';
+import type { CourseWarning } from '../types';
 import type { SourceCourse } from './sourceSchemas';
 
 const COURSE_TYPES_BY_CODE = new Map<string, CourseType>([

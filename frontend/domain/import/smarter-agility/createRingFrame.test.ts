@@ -1,5 +1,6 @@
 import { createSmarterAgilityText, getImportRefusal } from '@/dev/testing/importFixtures';
-import { parseCourseImport } from '@/domain/import/parseCourseImport';
+
+import { parseCourseImport } from '../parseCourseImport';
 
 test('positions become metres from the bottom-left corner and angles are negated', () => {
   const [course] = parseCourseImport(createSmarterAgilityText()).courses;

@@ -1,8 +1,8 @@
 import type { Point, RingSize } from '@/domain/course/types';
-import { createExcerpt } from '@/domain/import/createExcerpt';
-import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
 import { createRingSize, RING_SIZE_LIMITS } from '@/domain/units/ringSize';
 
+import { createExcerpt } from '../createExcerpt';
+import { ImportRefusedError } from '../ImportRefusedError';
 import type { SourceCourse } from './sourceSchemas';
 
 const SOURCE_UNITS_PER_METRE = 20;

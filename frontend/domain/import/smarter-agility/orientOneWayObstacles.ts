@@ -1,7 +1,8 @@
 import type { Course, EntryPosition, NumberEntry } from '@/domain/course/types';
 import { roundRotation } from '@/domain/geometry/angle';
-import type { CourseWarning, ParsedCourse } from '@/domain/import/types';
 import { OBSTACLE_SPECS } from '@/domain/obstacles/obstacleSpecs';
+
+import type { CourseWarning, ParsedCourse } from '../types';
 
 /**
  * Rotates a one-way obstacle by 180° if its first number takes it in reverse, so that all its

@@ -1,5 +1,6 @@
 import { createSmarterAgilityText, getImportRefusal } from '@/dev/testing/importFixtures';
-import { parseCourseImport } from '@/domain/import/parseCourseImport';
+
+import { parseCourseImport } from '../parseCourseImport';
 
 const TEXT = createSmarterAgilityText();
 const CONSTANT_ID_OPTIONS = { createId: () => 'id', fallbackTitle: 'Untitled' };

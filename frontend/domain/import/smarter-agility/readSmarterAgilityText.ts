@@ -1,14 +1,8 @@
-import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
-import { parseJson } from '@/domain/import/parseJson';
-import { parseWithSchema } from '@/domain/import/parseWithSchema';
-import { assertCourseByteCount } from '@/domain/import/sizeLimits';
-import type {
-  CourseSource,
-  ImportOptions,
-  ImportRefusal,
-  ParsedCourse,
-} from '@/domain/import/types';
-
+import { ImportRefusedError } from '../ImportRefusedError';
+import { parseJson } from '../parseJson';
+import { parseWithSchema } from '../parseWithSchema';
+import { assertCourseByteCount } from '../sizeLimits';
+import type { CourseSource, ImportOptions, ImportRefusal, ParsedCourse } from '../types';
 import { convertCourse } from './convertCourse';
 import { SOURCE_COURSE_SCHEMA } from './sourceSchemas';
 

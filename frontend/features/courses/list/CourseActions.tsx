@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { SheetAction } from '@/components/ActionSheet';
 import ConfirmDialog from '@/components/ConfirmDialog';
 import ListRow from '@/components/ListRow';
 import Sheet from '@/components/Sheet';
@@ -62,6 +63,46 @@ export default function CourseActions({
     );
   }
 
+  const actions: SheetAction[] = [
+    {
+      icon: 'hammer-outline',
+      label: t('courses.actions.build'),
+      onPress: () => openRoute('Build'),
+    },
+    {
+      icon: 'git-compare-outline',
+      label: t('courses.actions.compare'),
+      isDisabled: !canCompare,
+      onPress: () => closeAndRun(onCompare),
+    },
+    {
+      icon: 'image-outline',
+      label: t('courses.actions.export'),
+      onPress: () => openRoute('Export'),
+    },
+    {
+      icon: 'document-text-outline',
+      label: t('courses.properties.title'),
+      onPress: () => openRoute('Properties'),
+    },
+    {
+      icon: 'copy-outline',
+      label: t('courses.actions.duplicate'),
+      onPress: () => closeAndRun(saveDuplicate),
+    },
+    {
+      icon: 'layers-outline',
+      label: t('courses.actions.nextCourse'),
+      onPress: () => closeAndRun(() => createNextCourse(course)),
+    },
+    {
+      icon: 'trash-outline',
+      label: t('common.delete'),
+      isDestructive: true,
+      onPress: () => setStep('confirmDelete'),
+    },
+  ];
+
   return (
     <Sheet title={course.title} onClose={onClose}>
       {record.syncState === 'conflict' && (
@@ -74,44 +115,9 @@ export default function CourseActions({
       )}
       {!course.deletedAt && (
         <View>
-          <ListRow
-            icon="hammer-outline"
-            label={t('courses.actions.build')}
-            onPress={() => openRoute('Build')}
-          />
-          <ListRow
-            icon="git-compare-outline"
-            label={t('courses.actions.compare')}
-            isDisabled={!canCompare}
-            onPress={() => closeAndRun(onCompare)}
-          />
-          <ListRow
-            icon="image-outline"
-            label={t('courses.actions.export')}
-            onPress={() => openRoute('Export')}
-          />
-          <ListRow icon="link-outline" label={t('common.share')} onPress={() => setStep('share')} />
-          <ListRow
-            icon="document-text-outline"
-            label={t('courses.properties.title')}
-            onPress={() => openRoute('Properties')}
-          />
-          <ListRow
-            icon="copy-outline"
-            label={t('courses.actions.duplicate')}
-            onPress={() => closeAndRun(saveDuplicate)}
-          />
-          <ListRow
-            icon="layers-outline"
-            label={t('courses.actions.nextCourse')}
-            onPress={() => closeAndRun(() => createNextCourse(course))}
-          />
-          <ListRow
-            icon="trash-outline"
-            label={t('common.delete')}
-            isDestructive
-            onPress={() => setStep('confirmDelete')}
-          />
+          {actions.map((action) => (
+            <ListRow key={action.label} {...action} />
+          ))}
         </View>
       )}
     </Sheet>

@@ -3,8 +3,9 @@ import type { ApiClient } from '@/api/createApiClient';
 import { getShare } from '@/api/shares';
 import type { Schemas } from '@/api/types';
 import type { Course } from '@/domain/course/types';
-import { createLayoutCourse } from '@/features/sharing/createLayoutCourse';
 import type { KeyValueStorage } from '@/platform/services';
+
+import { createLayoutCourse } from '../createLayoutCourse';
 
 export type SharedCourse = {
   kind: Schemas['ShareKind'];

@@ -12,8 +12,8 @@ import { useLayout } from '@/components/useLayout';
 import { useMeasuredWidth } from '@/components/useMeasuredWidth';
 import { COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
 import type { Course, Obstacle } from '@/domain/course/types';
-import type { ConflictChoice } from '@/features/sync/engine/resolveConflict';
 
+import type { ConflictChoice } from '../engine/resolveConflict';
 import type { VersionObstacles } from './findDesignDifferences';
 import type { PropertyDifference } from './usePropertyDifferences';
 

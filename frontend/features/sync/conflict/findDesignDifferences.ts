@@ -3,7 +3,8 @@ import isEqual from 'fast-deep-equal';
 import { compareCourses } from '@/domain/compare/compareCourses';
 import { COURSE_LIMITS } from '@/domain/course/limits';
 import type { Course, Obstacle } from '@/domain/course/types';
-import type { ConflictChoice } from '@/features/sync/engine/resolveConflict';
+
+import type { ConflictChoice } from '../engine/resolveConflict';
 
 const SET_NUMBERS = Array.from({ length: COURSE_LIMITS.numberSetCount }, (_, index) => index + 1);
 

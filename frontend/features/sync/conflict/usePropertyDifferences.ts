@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/components/useFormatters';
 import type { Course } from '@/domain/course/types';
-import type { ConflictChoice } from '@/features/sync/engine/resolveConflict';
+
+import type { ConflictChoice } from '../engine/resolveConflict';
 
 export type PropertyDifference = { label: string } & Record<ConflictChoice, string>;
 
