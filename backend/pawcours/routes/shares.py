@@ -33,7 +33,8 @@ Share = Annotated[SharedCourse, Depends(get_shared_course)]
 async def get_share(share: Share) -> FullShare | CrewShare:
     if share.kind is ShareKind.CREW:
         return CrewShare(kind="crew", layout=build_crew_layout(share.course))
-    course = share.course.model_copy(update={"underlay_course_id": None})
+    # Labels and the underlay describe the owner's private library.
+    course = share.course.model_copy(update={"labels": [], "underlay_course_id": None})
     return FullShare(kind="full", course=course)
 
 

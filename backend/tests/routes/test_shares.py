@@ -37,6 +37,14 @@ def test_full_link_returns_the_course_without_owner_sync_or_underlay_data(client
     assert response.json() == {"kind": "full", "course": {**course, "underlayCourseId": None}}
 
 
+def test_full_link_omits_the_owners_labels(client, device):
+    course = device.create_course(labels=["reuse for the final"])
+
+    response = client.get(f"/shares/{device.create_share_token(course)}")
+
+    assert response.json()["course"]["labels"] == []
+
+
 def test_crew_link_returns_only_the_layout(client, device):
     course = device.create_course(title="Final", numberSets=[build_number_set("ab")])
 

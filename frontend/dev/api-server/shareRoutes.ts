@@ -22,7 +22,7 @@ function buildShare(
   kind: Schemas['ShareKind'],
 ): Schemas['FullShare'] | Schemas['CrewShare'] {
   if (kind === 'full')
-    return { kind, course: { ...extractCourse(course), underlayCourseId: null } };
+    return { kind, course: { ...extractCourse(course), labels: [], underlayCourseId: null } };
   const { title, units, width, length } = course;
   const obstacles = [...course.obstacles].sort(
     (first, second) => first.x - second.x || first.y - second.y,

@@ -5,6 +5,7 @@ import { useToast } from '@/components/useToast';
 import { useServices } from '@/context/ServicesContext';
 import type { Course } from '@/domain/course/types';
 import { serializeCourseFile } from '@/domain/import/course-file/serializeCourseFile';
+import { ImportRefusedError } from '@/domain/import/ImportRefusedError';
 import { createSafeFileName } from '@/domain/text/createSafeFileName';
 
 type CourseFile = { baseName: string; courses: Course[] };
@@ -18,6 +19,12 @@ export function useCourseFileExport(): CourseFileExport {
   const { files } = useServices();
   const showToast = useToast();
 
+  function describeError(error: Error): string {
+    return error instanceof ImportRefusedError && error.refusal.code === 'fileTooLarge'
+      ? t('import.refusals.fileTooLarge', { limitMegabytes: error.refusal.limitMegabytes })
+      : t('export.failed');
+  }
+
   const { mutate, isPending } = useMutation({
     mutationFn: ({ baseName, courses }: CourseFile) =>
       files.shareFile({
@@ -25,7 +32,7 @@ export function useCourseFileExport(): CourseFileExport {
         mimeType: 'application/json',
         content: serializeCourseFile(courses),
       }),
-    onError: () => showToast(t('export.failed'), { isError: true }),
+    onError: (error) => showToast(describeError(error), { isError: true }),
   });
 
   return { exportCourseFile: mutate, isExporting: isPending };
