@@ -44,5 +44,7 @@ test('2,000 courses', async ({ app, openLibrary }) => {
     return { ...course, id: randomUUID(), title: `${course.title} (${index + 1})` };
   });
   await openLibrary(courses);
+  await app.captureState('list-downloading');
+  await app.waitForText('sync.notices.downloading', 'hidden');
   await app.captureState('list-full');
 });

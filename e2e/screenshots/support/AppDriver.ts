@@ -18,6 +18,9 @@ const VIEWPORTS = {
 /** Each level of measured views needs one more frame after a resize. */
 const LAYOUT_FRAME_COUNT = 8;
 
+/** Long enough for the download of a full library. */
+const TEXT_TIMEOUT_MS = 120_000;
+
 /** Operates the site in `language`, at phone size unless a scenario resizes it. */
 export class AppDriver {
   constructor(
@@ -41,9 +44,13 @@ export class AppDriver {
     await this.waitForLayout();
   }
 
-  async waitForText(key: TranslationKey): Promise<void> {
+  async waitForText(key: TranslationKey, state: 'visible' | 'hidden' = 'visible'): Promise<void> {
     const pattern = createTextPattern(this.language, key);
-    await this.page.getByText(pattern).filter({ visible: true }).first().waitFor();
+    await this.page
+      .getByText(pattern)
+      .filter({ visible: true })
+      .first()
+      .waitFor({ state, timeout: TEXT_TIMEOUT_MS });
   }
 
   async resizeViewport(viewportName: keyof typeof VIEWPORTS): Promise<void> {

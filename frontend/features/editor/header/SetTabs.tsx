@@ -79,7 +79,7 @@ export default function SetTabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, flexDirection: 'row' },
+  container: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   scrollView: { flexGrow: 0 },
   tabList: { flexDirection: 'row' },
   touchTarget: {
