@@ -19,7 +19,12 @@ export default function Card({
 }: Props): ReactElement {
   const cardStyle = [styles.card, isSelected && styles.selected, style];
   return onPress ? (
-    <PressableSurface onPress={() => onPress()} style={cardStyle} {...viewProps} />
+    <PressableSurface
+      onPress={() => onPress()}
+      style={cardStyle}
+      hoverStyle={styles.hovered}
+      {...viewProps}
+    />
   ) : (
     <View style={cardStyle} {...viewProps} />
   );
@@ -33,5 +38,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     borderWidth: SIZES.borderWidth,
   },
+  hovered: { borderColor: COLORS.primaryBorder },
   selected: { backgroundColor: COLORS.selectedRow, borderColor: COLORS.primaryBorder },
 });

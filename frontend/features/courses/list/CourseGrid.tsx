@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import EmptyState from '@/components/EmptyState';
 import ScreenFlashList from '@/components/ScreenFlashList';
@@ -65,17 +65,20 @@ export default function CourseGrid({
         />
       )}
       ListEmptyComponent={
-        <EmptyState
-          isError
-          title={t('courses.search.noMatch')}
-          action={{ label: t('courses.search.showAll'), onPress: query.clearFilters }}
-        />
+        <View style={styles.noMatch}>
+          <EmptyState
+            isError
+            title={t('courses.search.noMatch')}
+            action={{ label: t('courses.search.showAll'), onPress: query.clearFilters }}
+          />
+        </View>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
+  noMatch: { paddingTop: SPACING.xl },
   content: {
     paddingHorizontal: SPACING.lg - CARD_MARGIN,
     paddingBottom: FLOATING_ACTIONS_CLEARANCE,
