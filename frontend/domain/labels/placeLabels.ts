@@ -37,7 +37,11 @@ function getOverlapCost(
 ): number {
   const edgeDistance = getDistanceToRingEdge(center, ring);
   let cost = RING_EDGE_WEIGHT * Math.max(0, 1 - edgeDistance / radius) ** 2;
+  const { minX, minY, maxX, maxY } = expandBounds(getBounds([center]), radius);
   for (const blocker of blockers) {
+    // `doBoundsIntersect` inlined: without a JIT, a call costs as much as the test.
+    if (blocker.minX > maxX || blocker.maxX < minX) continue;
+    if (blocker.minY > maxY || blocker.maxY < minY) continue;
     const distance = getDistanceToSegment(center, blocker.start, blocker.end) - blocker.radius;
     if (distance < radius) cost += blocker.weight * (1 - distance / radius);
   }

@@ -6,7 +6,7 @@ import { doSegmentsCross } from '@/domain/geometry/segment';
 import { getFootprint, getObstacleBounds } from '@/domain/obstacles/footprint';
 import { isNumberable } from '@/domain/obstacles/obstacleSpecs';
 
-import { COURSE_CACHE_CAPACITY, ENTRY_CACHE_CAPACITY } from './cacheCapacities';
+import { COURSE_CACHE_CAPACITY } from './cacheCapacities';
 import type { Leg, Passage } from './types';
 
 const getLegBounds = memoizeWeakly((leg: Leg): Bounds => getBounds(leg.points));
@@ -40,19 +40,20 @@ const listObstacleBounds = memoizeByFirstArgument(
   (obstacles: Obstacle[]): Bounds[] => obstacles.map(getObstacleBounds),
 );
 
-const findCrossedObstacles = memoizeByFirstArgument(
-  ENTRY_CACHE_CAPACITY,
-  (leg: Leg, from: Passage, to: Passage, ...obstacles: Obstacle[]): Obstacle[] =>
-    obstacles.filter(
-      (obstacle) =>
-        obstacle !== from.obstacle &&
-        obstacle !== to.obstacle &&
-        isNumberable(obstacle.kind) &&
-        crossesFootprint(leg, obstacle),
-    ),
+/** Lists the old and new bounds of the obstacles that differ between the two arrays. */
+const listChangedBounds = memoizeByFirstArgument(
+  COURSE_CACHE_CAPACITY,
+  (previousObstacles: Obstacle[], obstacles: Obstacle[]): Bounds[] =>
+    [
+      ...previousObstacles.filter((obstacle, index) => obstacle !== obstacles[index]),
+      ...obstacles.filter((obstacle, index) => obstacle !== previousObstacles[index]),
+    ].map(getObstacleBounds),
 );
 
-/** Returns the equipment, other than that of `from` and `to`, through which `leg` runs. */
+/** Lets a leg skip the search unless an obstacle near it changed, which keeps a drag step cheap. */
+const latestSearches = new WeakMap<Leg, { obstacles: Obstacle[]; obstructions: Obstacle[] }>();
+
+/** Returns the equipment through which `leg` runs, other than that at its ends `from` and `to`. */
 export function findObstructions(
   leg: Leg,
   from: Passage,
@@ -60,10 +61,22 @@ export function findObstructions(
   obstacles: Obstacle[],
 ): Obstacle[] {
   const legBounds = getLegBounds(leg);
-  const obstacleBounds = listObstacleBounds(obstacles);
-  const nearbyObstacles: Obstacle[] = [];
-  for (let index = 0; index < obstacles.length; index++) {
-    if (doBoundsIntersect(legBounds, obstacleBounds[index])) nearbyObstacles.push(obstacles[index]);
+  const isNearLeg = (bounds: Bounds): boolean => doBoundsIntersect(legBounds, bounds);
+  const latestSearch = latestSearches.get(leg);
+  if (latestSearch && !listChangedBounds(latestSearch.obstacles, obstacles).some(isNearLeg)) {
+    latestSearch.obstacles = obstacles;
+    return latestSearch.obstructions;
   }
-  return findCrossedObstacles(leg, from, to, ...nearbyObstacles);
+
+  const obstacleBounds = listObstacleBounds(obstacles);
+  const obstructions = obstacles.filter(
+    (obstacle, index) =>
+      doBoundsIntersect(legBounds, obstacleBounds[index]) &&
+      obstacle !== from.obstacle &&
+      obstacle !== to.obstacle &&
+      isNumberable(obstacle.kind) &&
+      crossesFootprint(leg, obstacle),
+  );
+  latestSearches.set(leg, { obstacles, obstructions });
+  return obstructions;
 }
