@@ -12,7 +12,7 @@ export const SAMPLE_COURSES = sampleCourses as Course[];
 /** `NESTED_COURSE` has `COURSE` as its underlay. */
 export const [COURSE, NESTED_COURSE] = SAMPLE_COURSES;
 
-export const EMPTY_COURSE = createNumberedCourse([], {
+const EMPTY_COURSE = createNumberedCourse([], {
   id: createFixtureId(901),
   title: 'Club night',
 });

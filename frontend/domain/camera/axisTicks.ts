@@ -2,7 +2,7 @@ import type { Units } from '@/domain/course/types';
 import { convertFromMetres, convertToMetres } from '@/domain/units/conversion';
 
 /** One side of the ring. `zero` is the coordinate that is measured as 0. Both are in metres. */
-export type Axis = { length: number; zero: number };
+type Axis = { length: number; zero: number };
 
 /** `coordinate` is in metres along the axis, and `value` is its distance from zero in display units. */
 type AxisTick = { coordinate: number; value: number };
