@@ -13,8 +13,7 @@ type Props = MapContentProps & ViewSize;
 /** A fitted map with rulers, from (0, 0) to (`width`, `height`) of an enclosing Svg. */
 export default function CourseMapGroup({ width, height, ...contentProps }: Props): ReactElement {
   const { course, symbolScale, rulerOrigin } = contentProps;
-  const viewSize = { width, height };
-  const projection = fitMap(course, viewSize, { symbolScale });
+  const projection = fitMap(course, { width, height }, { symbolScale });
   const scene = useMapScene(contentProps, projection);
 
   return (
@@ -25,7 +24,6 @@ export default function CourseMapGroup({ width, height, ...contentProps }: Props
         units={course.units}
         rulerOrigin={rulerOrigin}
         projection={projection}
-        viewSize={viewSize}
         symbolScale={symbolScale}
       />
       <MapContent {...contentProps} scene={scene} />

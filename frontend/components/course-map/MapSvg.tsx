@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { ViewSize } from '@/domain/camera/projection';
 
-type Props = ViewSize & { style?: StyleProp<ViewStyle>; children: ReactNode };
+type Props = ViewSize & { children: ReactNode };
 
 /** An Svg that takes no touches: a native hit test would build a region for every path. */
-export default function MapSvg({ width, height, style, children }: Props): ReactElement {
+export default function MapSvg({ width, height, children }: Props): ReactElement {
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <Svg width={width} height={height}>
         {children}
       </Svg>

@@ -5,7 +5,8 @@ import { unprojectPoint, type ViewSize } from '@/domain/camera/projection';
 import type { Point, RingSize } from '@/domain/course/types';
 
 import CameraControls from './camera/CameraControls';
-import CameraGroup from './camera/CameraGroup';
+import CameraLayer from './camera/CameraLayer';
+import CameraView from './camera/CameraView';
 import LiveRulers from './camera/LiveRulers';
 import MapViewport from './camera/MapViewport';
 import MeasuredView from './camera/MeasuredView';
@@ -15,7 +16,6 @@ import { useMapCamera } from './camera/useMapCamera';
 import { useRevealedPoint } from './camera/useRevealedPoint';
 import MapContent, { type MapContentProps } from './MapContent';
 import { chooseSymbolScale } from './mapLayout';
-import MapSvg from './MapSvg';
 import { findTapTarget } from './scene/findTapTarget';
 import { useMapScene } from './scene/useMapScene';
 import { useMapDescription } from './useMapDescription';
@@ -77,18 +77,18 @@ function MeasuredMap({
         gesture={Gesture.Simultaneous(cameraGesture, tapGesture)}
         description={description}
       >
-        <MapSvg {...viewSize}>
-          <CameraGroup camera={camera}>
+        <CameraView camera={camera}>
+          <CameraLayer camera={camera}>
             <MapContent {...contentProps} scene={scene} />
-          </CameraGroup>
-          <LiveRulers
-            width={course.width}
-            length={course.length}
-            units={course.units}
-            rulerOrigin={rulerOrigin}
-            camera={camera}
-          />
-        </MapSvg>
+          </CameraLayer>
+        </CameraView>
+        <LiveRulers
+          width={course.width}
+          length={course.length}
+          units={course.units}
+          rulerOrigin={rulerOrigin}
+          camera={camera}
+        />
       </MapViewport>
       <CameraControls camera={camera} />
     </>

@@ -17,6 +17,21 @@ export function getMapMargins(symbolScale: number): ScreenRect {
   };
 }
 
+/** Returns the view's rectangle without the map's margins. */
+export function getContentRect({ width, height }: ViewSize, symbolScale = 1): ScreenRect {
+  const { left, top, right, bottom } = getMapMargins(symbolScale);
+  return { left, top, right: width - right, bottom: height - bottom };
+}
+
+/** In points, at a symbol scale of 1. */
+export const RULER_METRICS = {
+  fontSize: 11,
+  minTickSpacing: 36,
+  leftGap: 6,
+  leftZeroGap: 8,
+  bottomGap: 12,
+};
+
 /** Lets numbers and lines follow the map's size a little. It is 1 at 12 points per metre. */
 export function chooseSymbolScale(projection: Projection): number {
   return clamp(0.75 + projection.scale / 48, 0.9, 1.25);
@@ -30,14 +45,17 @@ export type FitOptions = { isRotated?: boolean; symbolScale?: number; hasCornerB
 /** With a corner button, the ring goes below it or beside it, whichever leaves the ring larger. */
 export function fitMap(
   ring: RingSize,
-  { width, height }: ViewSize,
+  viewSize: ViewSize,
   { isRotated = false, symbolScale = 1, hasCornerButton = false }: FitOptions = {},
 ): Projection {
-  const { left, top, right, bottom } = getMapMargins(symbolScale);
-  const rect = { left, top, right: width - right, bottom: height - bottom };
+  const rect = getContentRect(viewSize, symbolScale);
   if (!hasCornerButton) return fitRing(ring, rect, isRotated);
 
   const belowButton = fitRing(ring, { ...rect, top: CORNER_BUTTON_SIZE }, isRotated);
-  const besideButton = fitRing(ring, { ...rect, right: width - CORNER_BUTTON_SIZE }, isRotated);
+  const besideButton = fitRing(
+    ring,
+    { ...rect, right: viewSize.width - CORNER_BUTTON_SIZE },
+    isRotated,
+  );
   return belowButton.scale >= besideButton.scale ? belowButton : besideButton;
 }

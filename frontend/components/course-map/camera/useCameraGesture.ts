@@ -12,7 +12,7 @@ import type { MapCamera } from './useMapCamera';
  * button pans unless `canSinglePointerPan` is false.
  */
 export function useCameraGesture(
-  { liveCamera, viewSize, settleCamera }: MapCamera,
+  { liveCamera, viewSize, commitCamera }: MapCamera,
   canSinglePointerPan?: SharedValue<boolean>,
 ): ComposedGesture {
   const { desktopInput } = useServices();
@@ -49,7 +49,7 @@ export function useCameraGesture(
       'worklet';
       previousPointers.set(null);
       flushCamera();
-      scheduleOnRN(settleCamera, liveCamera.get());
+      scheduleOnRN(commitCamera, liveCamera.get());
     });
 
   const mouseGesture = Gesture.Pan()
@@ -66,7 +66,7 @@ export function useCameraGesture(
     })
     .onEnd(() => {
       'worklet';
-      scheduleOnRN(settleCamera, liveCamera.get());
+      scheduleOnRN(commitCamera, liveCamera.get());
     });
 
   return Gesture.Simultaneous(touchGesture, mouseGesture);

@@ -1,11 +1,13 @@
-import { useState } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useLayoutEffect, useState } from 'react';
+import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Projection, ViewSize } from '@/domain/camera/projection';
 import type { RingSize } from '@/domain/course/types';
 
 import { fitMap, type FitOptions } from '../mapLayout';
 import { applyCamera, FITTED_CAMERA, isSameCamera, type Camera } from './cameraMath';
+import { isRasterStale } from './rasterArea';
 
 export type MapCamera = {
   viewSize: ViewSize;
@@ -13,12 +15,14 @@ export type MapCamera = {
   /** Changes on every frame of a pan or zoom, on the UI thread. */
   liveCamera: SharedValue<Camera>;
   /** The camera at the end of the last pan or zoom. Text and lines are sized for it. */
-  settledCamera: Camera;
+  committedCamera: Camera;
+  /** The camera at the last redraw: the committed one, or one that a long pan or zoom has passed. */
+  rasterCamera: Camera;
   isFitted: boolean;
-  /** The projection of `settledCamera`. */
+  /** The projection of `committedCamera`. */
   projection: Projection;
-  settleCamera: (camera: Camera) => void;
-  /** Sets the live and the settled camera. */
+  commitCamera: (camera: Camera) => void;
+  /** Sets the live and the committed camera. */
   setCamera: (camera: Camera) => void;
 };
 
@@ -28,26 +32,52 @@ export function useMapCamera(
   fitOptions?: FitOptions,
 ): MapCamera {
   const liveCamera = useSharedValue(FITTED_CAMERA);
-  const [settledCamera, setSettledCamera] = useState(FITTED_CAMERA);
+  const [committedCamera, setCommittedCamera] = useState(FITTED_CAMERA);
+  const [rasterCamera, setRasterCamera] = useState(FITTED_CAMERA);
+  const requestedRasterCamera = useSharedValue(FITTED_CAMERA);
+  const [jump, setJump] = useState<{ target: Camera } | null>(null);
   const fittedProjection = fitMap({ width, length }, viewSize, fitOptions);
 
-  function settleCamera(camera: Camera): void {
-    setSettledCamera((previous) => (isSameCamera(previous, camera) ? previous : camera));
+  useAnimatedReaction(
+    () => {
+      'worklet';
+      return liveCamera.get();
+    },
+    (camera) => {
+      'worklet';
+      if (!isRasterStale(requestedRasterCamera.get(), camera, viewSize)) return;
+      requestedRasterCamera.set(camera);
+      scheduleOnRN(setRasterCamera, camera);
+    },
+  );
+
+  // Moving before the target is drawn would show an undrawn area for as long as React renders.
+  useLayoutEffect(() => {
+    if (jump) liveCamera.set(jump.target);
+  }, [jump, liveCamera]);
+
+  function commitCamera(camera: Camera): void {
+    const updateCamera = (previous: Camera): Camera =>
+      isSameCamera(previous, camera) ? previous : camera;
+    requestedRasterCamera.set(camera);
+    setCommittedCamera(updateCamera);
+    setRasterCamera(updateCamera);
   }
 
   function setCamera(camera: Camera): void {
-    liveCamera.set(camera);
-    settleCamera(camera);
+    if (!isSameCamera(camera, liveCamera.get())) setJump({ target: camera });
+    commitCamera(camera);
   }
 
   return {
     viewSize,
     fittedProjection,
     liveCamera,
-    settledCamera,
-    isFitted: isSameCamera(settledCamera, FITTED_CAMERA),
-    projection: applyCamera(fittedProjection, settledCamera),
-    settleCamera,
+    committedCamera,
+    rasterCamera,
+    isFitted: isSameCamera(committedCamera, FITTED_CAMERA),
+    projection: applyCamera(fittedProjection, committedCamera),
+    commitCamera,
     setCamera,
   };
 }

@@ -7,30 +7,30 @@ import { moveCamera } from './cameraMath';
 import type { MapCamera } from './useMapCamera';
 
 const ZOOM_RATE_PER_PIXEL = 0.002;
-const SETTLE_DELAY_MS = 120;
+const COMMIT_DELAY_MS = 120;
 
 /** Zooms around the pointer when the mouse wheel turns over `viewRef`. */
 export function useWheelZoom(
   viewRef: RefObject<View | null>,
-  { liveCamera, viewSize, settleCamera }: MapCamera,
+  { liveCamera, viewSize, commitCamera }: MapCamera,
 ): void {
   const { desktopInput } = useServices();
 
   useEffect(() => {
     if (!desktopInput || !viewRef.current) return undefined;
-    let settleTimer: ReturnType<typeof setTimeout> | undefined;
+    let commitTimer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = desktopInput.subscribeToWheel(viewRef.current, ({ x, y, deltaY }) => {
       const pointer = { screenX: x, screenY: y };
       const zoomFactor = Math.exp(-deltaY * ZOOM_RATE_PER_PIXEL);
       liveCamera.set(
         moveCamera(liveCamera.get(), { from: pointer, to: pointer, zoomFactor }, viewSize),
       );
-      clearTimeout(settleTimer);
-      settleTimer = setTimeout(() => settleCamera(liveCamera.get()), SETTLE_DELAY_MS);
+      clearTimeout(commitTimer);
+      commitTimer = setTimeout(() => commitCamera(liveCamera.get()), COMMIT_DELAY_MS);
     });
     return () => {
-      clearTimeout(settleTimer);
+      clearTimeout(commitTimer);
       unsubscribe();
     };
-  }, [desktopInput, viewRef, liveCamera, viewSize, settleCamera]);
+  }, [desktopInput, viewRef, liveCamera, viewSize, commitCamera]);
 }

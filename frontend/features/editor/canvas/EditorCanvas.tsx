@@ -1,15 +1,14 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import CameraControls from '@/components/course-map/camera/CameraControls';
-import CameraGroup from '@/components/course-map/camera/CameraGroup';
+import CameraLayer from '@/components/course-map/camera/CameraLayer';
 import { FITTED_CAMERA } from '@/components/course-map/camera/cameraMath';
+import CameraView from '@/components/course-map/camera/CameraView';
 import LiveRulers from '@/components/course-map/camera/LiveRulers';
 import MapViewport from '@/components/course-map/camera/MapViewport';
 import MeasuredView from '@/components/course-map/camera/MeasuredView';
 import { useMapCamera } from '@/components/course-map/camera/useMapCamera';
-import MapSvg from '@/components/course-map/MapSvg';
 import { useMapDescription } from '@/components/course-map/useMapDescription';
 import IconButton from '@/components/IconButton';
 import { useServices } from '@/context/ServicesContext';
@@ -20,7 +19,7 @@ import { createCanvasController } from './createCanvasController';
 import CommittedLayer from './layers/CommittedLayer';
 import FeedbackLayer from './layers/FeedbackLayer';
 import LiveLayer from './layers/LiveLayer';
-import TurnViewButton from './TurnViewButton';
+import RotateViewButton from './RotateViewButton';
 import { useCanvasGesture } from './useCanvasGesture';
 import { useEditorScene } from './useEditorScene';
 
@@ -39,6 +38,7 @@ function MeasuredCanvas({ viewSize }: { viewSize: ViewSize }): ReactElement {
   const store = useEditorStoreApi();
   const course = useEditorStore((state) => state.course);
   const isViewRotated = useEditorStore((state) => state.isViewRotated);
+  const isGestureActive = useEditorStore((state) => state.isGestureActive);
   const toggleViewRotation = useEditorStore((state) => state.toggleViewRotation);
   const description = useMapDescription(course);
   const camera = useMapCamera(course, viewSize, {
@@ -47,7 +47,7 @@ function MeasuredCanvas({ viewSize }: { viewSize: ViewSize }): ReactElement {
   });
   const scene = useEditorScene(camera.projection);
 
-  const [isPanToolActive, setPanToolActive] = useState(false);
+  const [isPanToolActive, setIsPanToolActive] = useState(false);
   const hasPanTool = desktopInput !== null && (isPanToolActive || !camera.isFitted);
 
   const [controller] = useState(() => createCanvasController(store, playHaptic));
@@ -69,36 +69,34 @@ function MeasuredCanvas({ viewSize }: { viewSize: ViewSize }): ReactElement {
   return (
     <>
       <MapViewport camera={camera} gesture={gesture} description={description}>
-        <MapSvg {...viewSize}>
-          <CameraGroup camera={camera}>
+        <CameraView camera={camera}>
+          <CameraLayer camera={camera}>
             <CommittedLayer scene={scene} />
-          </CameraGroup>
-          <LiveRulers
-            width={course.width}
-            length={course.length}
-            units={course.units}
-            camera={camera}
-          />
-        </MapSvg>
-        <MapSvg {...viewSize} style={StyleSheet.absoluteFill}>
-          <CameraGroup camera={camera}>
+          </CameraLayer>
+          <CameraLayer camera={camera} hasOverscan={!isGestureActive}>
             <LiveLayer scene={scene} />
             <FeedbackLayer
               feedbackStore={controller.feedbackStore}
               options={scene.options}
               viewWidth={viewSize.width}
             />
-          </CameraGroup>
-        </MapSvg>
+          </CameraLayer>
+        </CameraView>
+        <LiveRulers
+          width={course.width}
+          length={course.length}
+          units={course.units}
+          camera={camera}
+        />
       </MapViewport>
       <CameraControls camera={camera}>
-        <TurnViewButton onPress={toggleViewRotation} />
+        <RotateViewButton onPress={toggleViewRotation} />
         {hasPanTool && (
           <IconButton
             icon={isPanToolActive ? 'hand-left' : 'hand-left-outline'}
             label={t(isPanToolActive ? 'map.stopMovingView' : 'map.moveView')}
             variant={isPanToolActive ? 'primary' : 'outlined'}
-            onPress={() => setPanToolActive(!isPanToolActive)}
+            onPress={() => setIsPanToolActive(!isPanToolActive)}
           />
         )}
       </CameraControls>

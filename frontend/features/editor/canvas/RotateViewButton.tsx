@@ -17,7 +17,7 @@ const GLYPH =
 
 type Props = { onPress: () => void };
 
-export default function TurnViewButton({ onPress }: Props): ReactElement {
+export default function RotateViewButton({ onPress }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <PressableSurface aria-label={t('map.turnView')} onPress={onPress}>
