@@ -80,6 +80,7 @@ export default function CourseActions({
       label: t('courses.actions.export'),
       onPress: () => openRoute('Export'),
     },
+    { icon: 'link-outline', label: t('common.share'), onPress: () => setStep('share') },
     {
       icon: 'document-text-outline',
       label: t('courses.properties.title'),
