@@ -34,7 +34,8 @@ def test_full_link_returns_the_course_without_owner_sync_or_underlay_data(client
 
     response = client.get(f"/shares/{device.create_share_token(course)}")
 
-    assert response.json() == {"kind": "full", "course": {**course, "underlayCourseId": None}}
+    expected_course = {**course, "labels": [], "underlayCourseId": None}
+    assert response.json() == {"kind": "full", "course": expected_course}
 
 
 def test_full_link_omits_the_owners_labels(client, device):
