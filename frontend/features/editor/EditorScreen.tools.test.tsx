@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { dragCanvas, tapCanvas } from '@/dev/testing/canvasGestures';
@@ -34,6 +34,26 @@ test('the palette of a hoopers course holds all 19 kinds and starts with the hoo
   expect(paletteItems[0]).toHaveAccessibleName('Hoop');
   expect(paletteItems[0]).toBeChecked();
 });
+
+test.each([
+  { scrollOffset: 0, expectedCues: ['scroll-cue-right'] },
+  { scrollOffset: 300, expectedCues: ['scroll-cue-left', 'scroll-cue-right'] },
+  { scrollOffset: 640, expectedCues: ['scroll-cue-left'] },
+])(
+  'the palette at offset $scrollOffset shows $expectedCues',
+  async ({ scrollOffset, expectedCues }) => {
+    await renderEditor(createCourseFixture());
+    const palette = screen.getByTestId('tool-scroll-view');
+    fireEvent(palette, 'layout', { nativeEvent: { layout: { width: 360, height: 70 } } });
+    fireEvent(palette, 'contentSizeChange', 1000, 70);
+
+    fireEvent.scroll(palette, { nativeEvent: { contentOffset: { x: scrollOffset } } });
+
+    expect(screen.getAllByTestId(/^scroll-cue/).map(({ props }) => props.testID)).toEqual(
+      expectedCues,
+    );
+  },
+);
 
 test('the hardware back button clears the selection before it leaves the editor', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
