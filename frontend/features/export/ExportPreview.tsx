@@ -10,7 +10,8 @@ import type { Course } from '@/domain/course/types';
 
 import type { ExportOptions } from './exportOptions';
 import CoursePrintout from './printout/CoursePrintout';
-import { estimatePrintoutAspectRatio, getPrintoutLayout } from './printout/printoutLayout';
+import { getPrintoutLayout } from './printout/printoutLayout';
+import { usePrintoutAspectRatio } from './usePrintoutAspectRatio';
 
 const MARGIN = SPACING.md;
 
@@ -23,7 +24,7 @@ export default function ExportPreview({ course, options, style }: Props): ReactE
   const { t } = useTranslation();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const fullWidth = getPrintoutLayout(course).width;
-  const aspectRatio = estimatePrintoutAspectRatio(course, options.printoutType);
+  const { aspectRatio, measurePrintout } = usePrintoutAspectRatio(course, options);
 
   function renderPrintout({ width, height }: ViewSize): ReactElement {
     const fittedWidth = Math.floor(
@@ -38,7 +39,7 @@ export default function ExportPreview({ course, options, style }: Props): ReactE
             tabIndex={isEnlarged ? 0 : -1}
             contentContainerStyle={[styles.content, styles.centered]}
           >
-            <View style={styles.paper}>
+            <View testID="export-paper" onLayout={measurePrintout} style={styles.paper}>
               <CoursePrintout
                 course={course}
                 options={options}

@@ -6,6 +6,8 @@ import { flushUpdates, renderApp } from '@/dev/testing/renderApp';
 import { pressControl } from '@/dev/testing/userActions';
 import type { Course } from '@/domain/course/types';
 
+import CoursePrintout from './printout/CoursePrintout';
+
 /** Three jumps in a line, 7.5 m apart. */
 function createLineCourse(overrides: Partial<Course> = {}): Course {
   return createNumberedCourse([{ x: 10 }, { x: 17.5 }, { x: 25 }], overrides);
@@ -94,6 +96,26 @@ test('the preview follows the chosen set', async () => {
   await pressControl('Set 1', 'radio');
 
   expect(within(preview).getByText('15.0 m')).toBeOnTheScreen();
+});
+
+test('the preview narrows a printout that is taller than its area', async () => {
+  await renderExport(createLineCourse());
+  const preview = screen.getByTestId('export-preview');
+  fireEvent(preview, 'layout', { nativeEvent: { layout: { width: 360, height: 300 } } });
+  const paper = screen.getByTestId('export-paper');
+
+  fireEvent(paper, 'layout', { nativeEvent: { layout: { width: 320, height: 320 } } });
+
+  expect(paper.findByType(CoursePrintout).props.width).toBe(276);
+});
+
+test('the printout labels the entry count as Numbers', async () => {
+  const services = await renderExport(createTwoSetCourse(2));
+
+  const texts = await shareImage(services);
+
+  expect(texts[texts.indexOf('Numbers') + 1]).toBe('2');
+  expect(texts).not.toContain('Obstacles');
 });
 
 test('the legend lists only the paths that are drawn and switched on', async () => {

@@ -38,7 +38,7 @@ export function usePrintoutFacts(
   if (showLabels) addFact(t('courses.fields.labels'), course.labels.join(', '));
   const entryCount = getEntries(course, setNo).length;
   if (listSetNumbers(course).length > 1) addFact(t('common.numberSet'), String(setNo));
-  if (entryCount > 0) addFact(t('common.facts.obstacleCount'), String(entryCount));
+  if (entryCount > 0) addFact(t('common.facts.numberCount'), String(entryCount));
   if (!hasPath(course, setNo, 'dog')) return facts;
 
   const { totalLength } = buildDogPath(course, setNo);
