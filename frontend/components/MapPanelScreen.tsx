@@ -17,6 +17,7 @@ type Props = {
   ringSize: RingSize;
   header: ReactNode;
   map: ReactNode;
+  notice?: ReactNode;
   tabs?: ReactNode;
   /** The largest fraction of the window's height that the map takes in portrait. */
   maxMapHeightRatio?: number;
@@ -33,6 +34,7 @@ export default function MapPanelScreen({
   ringSize,
   header,
   map,
+  notice,
   tabs,
   maxMapHeightRatio,
   children,
@@ -56,7 +58,8 @@ export default function MapPanelScreen({
           <View style={isLandscape ? styles.fill : { height: mapHeight }}>{map}</View>
         </View>
         <View style={isLandscape ? [styles.sidePanel, { width: panelWidth }] : styles.bottomPanel}>
-          {tabs ? <View style={styles.tabs}>{tabs}</View> : null}
+          {notice ? <View style={styles.panelBar}>{notice}</View> : null}
+          {tabs ? <View style={styles.panelBar}>{tabs}</View> : null}
           {children}
         </View>
       </View>
@@ -73,5 +76,5 @@ const styles = StyleSheet.create({
     borderLeftWidth: SIZES.borderWidth,
   },
   bottomPanel: { flex: 1, width: '100%', maxWidth: SIZES.formMaxWidth, alignSelf: 'center' },
-  tabs: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+  panelBar: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
 });

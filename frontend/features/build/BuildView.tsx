@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import MapPanelScreen from '@/components/MapPanelScreen';
@@ -23,6 +23,8 @@ type Props = {
   course: Course;
   /** The storage key of the checklist's ticks. */
   storageKey: string;
+  /** Shown above the list. */
+  notice?: ReactNode;
   /** Replaces the default back action. */
   onBack?: () => void;
   onSetChange?: (setNo: number) => void;
@@ -34,6 +36,7 @@ type Props = {
 export default function BuildView({
   course,
   storageKey,
+  notice,
   onBack,
   onSetChange,
   onOpenEditor,
@@ -98,6 +101,7 @@ export default function BuildView({
             onSelect={selectFromMap}
           />
         }
+        notice={notice}
         tabs={
           hasNumbers && (
             <SegmentedControl

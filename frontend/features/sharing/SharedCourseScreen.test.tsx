@@ -159,6 +159,18 @@ test('a link that has loaded once opens offline after a restart', async () => {
   expect(screen.getByText(/as it was last loaded/)).toBeOnTheScreen();
 });
 
+test('Build mode shows the stale notice for a cached course', async () => {
+  const share = seedShare('crew');
+  await renderApp({ ...share, isSignedIn: false });
+  screen.unmount();
+  share.services.setOnline(false);
+
+  await renderApp({ ...share, path: `${share.path}?buildSetNo=1`, isSignedIn: false });
+
+  expect(await screen.findByText(/as it was last loaded/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Build mode' })).not.toBeOnTheScreen();
+});
+
 test('opening a link that is no longer shared removes its course from the device', async () => {
   const share = seedShare('full');
   await renderApp({ ...share, isSignedIn: false });

@@ -10,6 +10,7 @@ import { resolveSetNo } from '@/domain/numbering/numberSets';
 import BuildView from '@/features/build/BuildView';
 
 import SharedCourseOverview from './shared-course/SharedCourseOverview';
+import StaleCourseNotice from './shared-course/StaleCourseNotice';
 import { useSharedCourse } from './shared-course/useSharedCourse';
 
 export default function SharedCourseScreen({
@@ -62,11 +63,12 @@ export default function SharedCourseScreen({
   }
 
   if (buildSetNo) {
-    const { course } = share;
+    const { course, isStale } = share;
     return (
       <BuildView
         course={{ ...course, activeSet: resolveSetNo(course, Number(buildSetNo)) }}
         storageKey={`device/sharedBuildTicks/${token}`}
+        notice={isStale && <StaleCourseNotice />}
         onBack={closeBuildView}
       />
     );

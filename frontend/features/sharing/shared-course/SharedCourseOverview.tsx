@@ -20,6 +20,7 @@ import NumberSetTabs from './NumberSetTabs';
 import PathSwitches from './PathSwitches';
 import SaveCopyButton from './SaveCopyButton';
 import SharedCourseHeader from './SharedCourseHeader';
+import StaleCourseNotice from './StaleCourseNotice';
 
 /** A phone's header truncates a longer title, so the details repeat it in full. */
 const MAX_HEADER_TITLE_LENGTH = 20;
@@ -51,7 +52,7 @@ export default function SharedCourseOverview({
       }
     >
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        {isStale && <Notice icon="cloud-offline-outline" message={t('sharing.page.stale')} />}
+        {isStale && <StaleCourseNotice />}
         {kind === 'crew' && (
           <Notice icon="eye-off-outline" message={t('sharing.page.layoutOnly')} />
         )}
