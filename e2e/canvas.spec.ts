@@ -37,6 +37,18 @@ test.describe('by touch', () => {
     expect(getDistance(await locatePoint(page, FIRST_JUMP), position)).toBeLessThan(1);
   });
 
+  test('the map stays under the fingers while a long pinch redraws it', async ({ page }) => {
+    const position = await locatePoint(page, FIRST_JUMP);
+    const drifts: number[] = [];
+
+    let isPinching = true;
+    const pinch = pinchCanvas(page, FIRST_JUMP, 3.5, 30).finally(() => (isPinching = false));
+    while (isPinching) drifts.push(getDistance(await locatePoint(page, FIRST_JUMP), position));
+    await pinch;
+
+    expect(Math.max(...drifts)).toBeLessThan(1);
+  });
+
   test('an obstacle follows the finger on a zoomed map', async ({ page }) => {
     await pinchCanvas(page, SECOND_JUMP, 2);
     await expect(page.getByRole('button', { name: 'Fit the ring' })).toBeVisible();

@@ -1,6 +1,11 @@
 import type { Projection } from '@/domain/camera/projection';
 import type { Point } from '@/domain/course/types';
 
+/** The six values of an SVG `matrix()` transform. */
+export type Matrix = [number, number, number, number, number, number];
+
+export const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
+
 // Path data is in whole ring millimetres, so that it stays valid at every zoom and can be cached.
 const UNITS_PER_METRE = 1000;
 
@@ -14,11 +19,7 @@ export function getPathUnitsPerPoint(projection: Projection): number {
 }
 
 /** Returns the `transform` that projects path data. */
-export function getPathTransform({
-  scale,
-  origin,
-  isRotated,
-}: Projection): [number, number, number, number, number, number] {
+export function getPathTransform({ scale, origin, isRotated }: Projection): Matrix {
   const factor = scale / UNITS_PER_METRE;
   return isRotated
     ? [0, -factor, -factor, 0, origin.screenX, origin.screenY]

@@ -46,5 +46,11 @@ export default function CameraLayer({
 
 const styles = StyleSheet.create({
   // With `willChange` a browser keeps the layer as a bitmap, as iOS and Android do with any Svg.
-  layer: { position: 'absolute', transformOrigin: 'left top', willChange: 'transform' },
+  layer: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    transformOrigin: 'left top',
+    willChange: 'transform',
+  },
 });

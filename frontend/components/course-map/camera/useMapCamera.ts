@@ -37,6 +37,7 @@ export function useMapCamera(
   const requestedRasterCamera = useSharedValue(FITTED_CAMERA);
   const [jump, setJump] = useState<{ target: Camera } | null>(null);
   const fittedProjection = fitMap({ width, length }, viewSize, fitOptions);
+  const projection = applyCamera(fittedProjection, committedCamera);
 
   useAnimatedReaction(
     () => {
@@ -76,7 +77,7 @@ export function useMapCamera(
     committedCamera,
     rasterCamera,
     isFitted: isSameCamera(committedCamera, FITTED_CAMERA),
-    projection: applyCamera(fittedProjection, committedCamera),
+    projection,
     commitCamera,
     setCamera,
   };

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { G } from 'react-native-svg';
 
 import { projectPoint } from '@/domain/camera/projection';
 import { STROKE_KINDS } from '@/domain/course/pathKinds';
@@ -6,6 +7,7 @@ import { getPoseAtDistance } from '@/domain/geometry/polyline';
 import type { Pose } from '@/domain/geometry/vector';
 
 import type { MapLabel, MapScene } from '../scene/types';
+import { IDENTITY_MATRIX, type Matrix } from '../svgPathData';
 import LabelBadge from './LabelBadge';
 import ObstacleLayer from './ObstacleLayer';
 import PathLayer from './PathLayer';
@@ -13,6 +15,7 @@ import PathLayer from './PathLayer';
 type Props = {
   scene: MapScene;
   highlightedNumber?: number | null;
+  obstacleTransform?: Matrix;
 };
 
 /** An arrow is in the middle of its leg, or near its start where the length is shown. */
@@ -27,7 +30,11 @@ function listDogArrows({ legs, labels, options }: MapScene): Pose[] {
 }
 
 /** The paths, obstacles and labels of `scene`. */
-export default function SceneLayer({ scene, highlightedNumber }: Props): ReactElement {
+export default function SceneLayer({
+  scene,
+  highlightedNumber,
+  obstacleTransform = IDENTITY_MATRIX,
+}: Props): ReactElement {
   const { projection, symbolScale } = scene.options;
   const layerProps = { projection, symbolScale };
   const isHighlighted = ({ type, text }: MapLabel): boolean =>
@@ -61,7 +68,9 @@ export default function SceneLayer({ scene, highlightedNumber }: Props): ReactEl
         arrows={listDogArrows(scene)}
         {...layerProps}
       />
-      <ObstacleLayer obstacles={scene.obstacles} {...layerProps} />
+      <G transform={obstacleTransform}>
+        <ObstacleLayer obstacles={scene.obstacles} {...layerProps} />
+      </G>
       {labels.map((label) => (
         <LabelBadge
           key={label.key}

@@ -7,14 +7,20 @@ import type {
   SceneItems,
 } from '@/components/course-map/scene/types';
 import { memoizeByFirstArgument } from '@/domain/cache/memoizeByFirstArgument';
-import type { Course, Point } from '@/domain/course/types';
+import type { Course, Obstacle, Point } from '@/domain/course/types';
 import { addVectors, rotatePoint, subtractVectors, type Pose } from '@/domain/geometry/vector';
+
+import { findRigidMotion, type RigidMotion } from './rigidMotion';
 
 type ScenePreview = {
   /** The items that differ from the committed scene, with their labels. */
   changedScene: MapScene;
   /** The committed items that `changedScene` replaces. */
   replacedItems: SceneItem[];
+  /** Set if the changed obstacles have only moved or turned, all together. */
+  motion: RigidMotion | null;
+  /** The obstacles to draw: those to which `motion` applies, or else the changed ones. */
+  drawnObstacles: Obstacle[];
 };
 
 /** Keeps a label's offset from its anchor. Placing it again on every frame would make it jump. */
@@ -53,7 +59,16 @@ export const previewScene = memoizeByFirstArgument(
       const committedLabel = scene.labels.find(({ key }) => key === request.key);
       return { ...request, center: moveLabelCenter(committedLabel, request.anchor) };
     });
-    return { changedScene: { ...changedItems, labels, options: scene.options }, replacedItems };
+    const replacedObstacles = scene.obstacles.filter(
+      (obstacle, index) => obstacle !== items.obstacles[index],
+    );
+    const motion = findRigidMotion(replacedObstacles, changedItems.obstacles);
+    return {
+      changedScene: { ...changedItems, labels, options: scene.options },
+      replacedItems,
+      motion,
+      drawnObstacles: motion ? replacedObstacles : changedItems.obstacles,
+    };
   },
 );
 

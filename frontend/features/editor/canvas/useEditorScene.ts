@@ -1,5 +1,3 @@
-import { useShallow } from 'zustand/react/shallow';
-
 import { chooseSymbolScale } from '@/components/course-map/mapLayout';
 import type { MapScene } from '@/components/course-map/scene/types';
 import { useMapScene } from '@/components/course-map/scene/useMapScene';
@@ -11,7 +9,11 @@ import { useEditorStore } from '../store/useEditorStore';
 import { getSelectionHandles, HANDLE_RADIUS } from './selectionHandles';
 
 /** Returns the legs that enter or leave the selection, and those of the highlighted finding. */
-function selectMeasuredLegs({ course, selectedIds, highlightedFinding }: EditorState): number[] {
+function listMeasuredLegs({
+  course,
+  selectedIds,
+  highlightedFinding,
+}: Pick<EditorState, 'course' | 'selectedIds' | 'highlightedFinding'>): number[] {
   const entries = getEntries(course, course.activeSet);
   const isSelected = (index: number): boolean => selectedIds.includes(entries[index].obstacleId);
   return entries
@@ -25,10 +27,11 @@ export function useEditorScene(projection: Projection): MapScene {
   const course = useEditorStore((state) => state.course);
   const visiblePaths = useEditorStore((state) => state.visiblePaths);
   const showLegLengths = useEditorStore((state) => state.showLegLengths);
-  const measuredLegs = useEditorStore(useShallow(selectMeasuredLegs));
+  const highlightedFinding = useEditorStore((state) => state.highlightedFinding);
   const selectedIds = useEditorStore((state) => state.selectedIds);
   const mode = useEditorStore((state) => state.mode);
 
+  const measuredLegs = listMeasuredLegs({ course, selectedIds, highlightedFinding });
   const coveredCircles = getSelectionHandles({ course, selectedIds, mode }, projection).map(
     ({ point }) => ({ center: point, radius: HANDLE_RADIUS / projection.scale }),
   );

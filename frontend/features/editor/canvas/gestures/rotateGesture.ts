@@ -46,6 +46,7 @@ export function createRotateGesture(
   const underlayRotation =
     obstacles.length === 1 ? findUnderlayRotation(obstacles[0], editor.underlayCourse) : undefined;
   const reportSnap = createSnapReporter(playHaptic);
+  let previewedTurn: number | null = null;
 
   function update(point: Point): DragFeedback {
     const freeAngle =
@@ -54,7 +55,10 @@ export function createRotateGesture(
     reportSnap(snappedAngle);
     const angle = snappedAngle ?? Math.round(freeAngle);
     const turn = angle - startAngle;
-    editor.previewGesture((course) => rotateObstacles(course, selectedIds, turn));
+    if (turn !== previewedTurn) {
+      editor.previewGesture((course) => rotateObstacles(course, selectedIds, turn));
+      previewedTurn = turn;
+    }
     return {
       readout: {
         type: 'angle',

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import type { MapScene } from '@/components/course-map/scene/types';
 
 import { useEditorStore } from '../../store/useEditorStore';
-import { previewScene } from '../previewScene';
 import ControlPointLayer from './ControlPointLayer';
-import SelectableSceneLayer from './SelectableSceneLayer';
+import PreviewLayer from './PreviewLayer';
 import WarningLayer from './WarningLayer';
 
 type Props = { scene: MapScene };
@@ -13,7 +12,6 @@ type Props = { scene: MapScene };
 /** What can change on every frame of a drag: the moving items, the warnings and the control points. */
 export default function LiveLayer({ scene }: Props): ReactElement {
   const { projection } = scene.options;
-  const previewCourse = useEditorStore((state) => state.previewCourse);
   const isEditingDogPath = useEditorStore(
     ({ mode, pathTool, visiblePaths }) =>
       mode === 'paths' && pathTool === 'dog' && visiblePaths.dog,
@@ -22,9 +20,7 @@ export default function LiveLayer({ scene }: Props): ReactElement {
   return (
     <>
       <WarningLayer projection={projection} />
-      {previewCourse && (
-        <SelectableSceneLayer scene={previewScene(previewCourse, scene).changedScene} />
-      )}
+      <PreviewLayer scene={scene} />
       {isEditingDogPath && <ControlPointLayer projection={projection} />}
     </>
   );
