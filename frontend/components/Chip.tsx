@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type Role, type StyleProp, type ViewStyle } from 'react-native';
 
 import { COLORS, MAX_FONT_SCALE, RADII, SIZES, SPACING } from '@/constants/theme';
@@ -21,6 +21,8 @@ type Props = {
   isSelected?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Text shown in place of `label`. It can update without rendering the chip again. */
+  children?: ReactNode;
 };
 
 /** A pressable pill, 36 high inside a 44 high touch target. `Badge` is the static counterpart. */
@@ -35,6 +37,7 @@ export default function Chip({
   isSelected = false,
   isDisabled = false,
   style,
+  children,
 }: Props): ReactElement {
   const { foreground, background } = TONE_COLORS[isSelected ? 'primary' : tone];
   return (
@@ -54,7 +57,7 @@ export default function Chip({
           maxFontSizeMultiplier={MAX_FONT_SCALE.toolbar}
           style={styles.label}
         >
-          {label}
+          {children ?? label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={foreground} />}
       </View>
