@@ -93,6 +93,8 @@ export type DesktopInput = {
   subscribeToWheel: (view: View, listener: (movement: WheelMovement) => void) => Unsubscribe;
   /** True if Shift, Control or Command was held when a pointer last went down. */
   isSelectionModifierHeld: () => boolean;
+  /** True if the device has a touch screen, and no mouse or trackpad. */
+  isTouchOnly: () => boolean;
 };
 
 /** The platform's date picker. It is open while mounted. Dates are `YYYY-MM-DD`. */

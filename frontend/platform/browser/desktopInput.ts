@@ -39,6 +39,8 @@ window.addEventListener(
 
 export const desktopInput: DesktopInput = {
   isSelectionModifierHeld: () => wasSelectionModifierHeld,
+  isTouchOnly: () =>
+    matchMedia('(any-pointer: coarse)').matches && !matchMedia('(any-pointer: fine)').matches,
 
   subscribeToKeys(listener) {
     function handleKeyDown(event: KeyboardEvent): void {

@@ -52,8 +52,10 @@ export function useCameraGesture(
       scheduleOnRN(commitCamera, liveCamera.get());
     });
 
+  // In a browser every gesture measures the view on each pointer event, even when it is disabled.
+  if (!desktopInput || desktopInput.isTouchOnly()) return Gesture.Simultaneous(touchGesture);
+
   const mouseGesture = Gesture.Pan()
-    .enabled(desktopInput !== null)
     .mouseButton(MouseButton.MIDDLE | MouseButton.RIGHT)
     .minDistance(0)
     .onChange(({ changeX, changeY }) => {
