@@ -33,9 +33,11 @@ test('keys move, rotate and delete the selection, and undo', async ({ page }) =>
 });
 
 test('keys typed in a field are not shortcuts', async ({ page }) => {
-  await page.getByLabel('x (m)').fill('123');
+  await page.getByLabel('x (m)').focus();
+  // The field selects its text from a timer, which would otherwise race with the typing.
+  await page.waitForFunction(() => String(getSelection()) === '10');
 
-  await page.keyboard.press('End');
+  await page.keyboard.type('123');
   await page.keyboard.press('Backspace');
   await page.keyboard.press('Enter');
 
