@@ -8,14 +8,12 @@ type Layout = {
   isLandscape: boolean;
   /** A tablet in either orientation, or a desktop window. */
   isTablet: boolean;
+  isLandscapePhone: boolean;
 };
 
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
-  return {
-    width,
-    height,
-    isLandscape: width > height,
-    isTablet: Math.min(width, height) >= TABLET_MIN_SIDE,
-  };
+  const isLandscape = width > height;
+  const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
+  return { width, height, isLandscape, isTablet, isLandscapePhone: isLandscape && !isTablet };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import SegmentedControl from '@/components/SegmentedControl';
 import Sheet from '@/components/Sheet';
+import { useLayout } from '@/components/useLayout';
 import { SPACING } from '@/constants/theme';
 import type { Course, CourseRules } from '@/domain/course/types';
 import type { HighlightedFinding } from '@/domain/rules/types';
@@ -28,6 +29,7 @@ export default function ChecksSheet({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { isLandscapePhone } = useLayout();
   const [tab, setTab] = useState<(typeof TABS)[number]>('findings');
   const title =
     course.numberSets.length > 1
@@ -43,7 +45,7 @@ export default function ChecksSheet({
         value={tab}
         onChange={setTab}
       />
-      <View style={styles.panel}>
+      <View style={[styles.panel, isLandscapePhone && styles.shortPanel]}>
         {tab === 'findings' && (
           <FindingsPanel
             course={course}
@@ -61,4 +63,5 @@ export default function ChecksSheet({
 const styles = StyleSheet.create({
   // The minimum height keeps the tabs under the finger when panels of different heights swap.
   panel: { minHeight: 420, gap: SPACING.md },
+  shortPanel: { minHeight: 208 },
 });

@@ -30,10 +30,10 @@ type Props = {
 export default function ImportSourceForm({ text, reading, onChangeText }: Props): ReactElement {
   const { t } = useTranslation();
   const { files, clipboard } = useServices();
-  const { isTablet, isLandscape } = useLayout();
+  const { isTablet, isLandscapePhone } = useLayout();
   const { describeRefusal } = useImportMessages();
   const showToast = useToast();
-  const hasColumns = isTablet || isLandscape;
+  const hasColumns = isTablet || isLandscapePhone;
   const isTextInput = typeof reading.variables === 'string';
 
   function describeError(error: Error): string {
@@ -63,12 +63,14 @@ export default function ImportSourceForm({ text, reading, onChangeText }: Props)
 
   return (
     <FormScrollView>
-      <View style={isTablet ? styles.tabletIntroduction : styles.introduction}>
-        <ColliePortrait size={isTablet ? 140 : 64} />
-        <AppText color="textSecondary" isCentered={isTablet} style={styles.introductionText}>
-          {t('import.introduction')}
-        </AppText>
-      </View>
+      {!isLandscapePhone && (
+        <View style={isTablet ? styles.tabletIntroduction : styles.introduction}>
+          <ColliePortrait size={isTablet ? 140 : 64} />
+          <AppText color="textSecondary" isCentered={isTablet} style={styles.introductionText}>
+            {t('import.introduction')}
+          </AppText>
+        </View>
+      )}
       <View style={[styles.cards, hasColumns && styles.columns]}>
         <ImportSourceCard
           icon="document-text-outline"

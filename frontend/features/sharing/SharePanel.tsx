@@ -13,16 +13,15 @@ type Props = { description: string; picture: ReactNode; children: ReactNode };
 
 /** One tab of the share sheet. A phone in landscape has the picture beside the rest. */
 export default function SharePanel({ description, picture, children }: Props): ReactElement {
-  const { isLandscape, isTablet } = useLayout();
-  const hasColumns = isLandscape && !isTablet;
+  const { isLandscapePhone } = useLayout();
   return (
-    <View style={[styles.panel, hasColumns ? styles.columns : styles.rows]}>
+    <View style={[styles.panel, isLandscapePhone ? styles.columns : styles.rows]}>
       <Card style={styles.picture}>{picture}</Card>
-      <View style={[styles.details, hasColumns && styles.detailsColumn]}>
+      <View style={[styles.details, isLandscapePhone && styles.detailsColumn]}>
         <AppText
           variant="caption"
           color="textSecondary"
-          isCentered={!hasColumns}
+          isCentered={!isLandscapePhone}
           style={styles.description}
         >
           {description}

@@ -16,8 +16,7 @@ import ExampleCourses from './ExampleCourses';
 export default function EmptyLibrary(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isLandscape, isTablet } = useLayout();
-  const isSideBySide = isLandscape && !isTablet;
+  const { isLandscapePhone } = useLayout();
   const { isAwaitingFirstSync } = useSyncStatus();
   const { startSync, isSyncing } = useManualSync();
   if (isAwaitingFirstSync) return <LoadingState />;
@@ -25,9 +24,9 @@ export default function EmptyLibrary(): ReactElement {
   return (
     <ScrollView
       refreshControl={<RefreshControl refreshing={isSyncing} onRefresh={startSync} />}
-      contentContainerStyle={[styles.content, isSideBySide && styles.sideBySide]}
+      contentContainerStyle={[styles.content, isLandscapePhone && styles.sideBySide]}
     >
-      <View style={[styles.message, isSideBySide && styles.sideMessage]}>
+      <View style={[styles.message, isLandscapePhone && styles.sideMessage]}>
         <EmptyState
           title={t('courses.empty.title')}
           action={{
