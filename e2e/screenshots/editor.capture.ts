@@ -19,6 +19,27 @@ test('modes', async ({ app, page, openLibrary }) => {
   await app.captureState('editor-selection-group');
 });
 
+test('shape inspectors and tool strips', async ({ app, page, openLibrary }) => {
+  await openLibrary([COURSE]);
+  await page.getByText(COURSE.title).click();
+  for (const kind of ['tunnel', 'weaves'] as const) {
+    await app.captureModal(
+      `editor-inspector-${kind}`,
+      'editor.header.menu',
+      'editor.obstacleList.title',
+      `common.obstacles.${kind}`,
+    );
+  }
+  for (const toolGroup of ['move', 'rotate', 'flip'] as const) {
+    await app.captureViewports(`editor-tools-${toolGroup}`, async (viewportName) => {
+      // A change of orientation closes the strip, and larger viewports have none.
+      if (viewportName === 'small' || viewportName === 'landscape') {
+        await app.pressControl(`editor.tools.${toolGroup}`);
+      }
+    });
+  }
+});
+
 test('numbers and checks', async ({ app, page, openLibrary }) => {
   await openLibrary([COURSE]);
   await page.getByText(COURSE.title).click();

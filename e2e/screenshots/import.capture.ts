@@ -1,8 +1,20 @@
-import { createSmarterAgilityText } from '@/dev/testing/importFixtures';
+import { createSmarterAgilityText, SMARTER_AGILITY_SETTINGS } from '@/dev/testing/importFixtures';
 import { serializeCourseFile } from '@/domain/import/course-file/serializeCourseFile';
 
 import { LONG_TEXT_COURSE, SAMPLE_COURSES } from './support/courses';
+import { stallStorageWrites } from './support/faults';
 import { test } from './support/fixtures';
+
+const TEXT_WITH_WARNINGS = createSmarterAgilityText(
+  { title: LONG_TEXT_COURSE.title.repeat(2), date: 'next Friday' },
+  {
+    obstacles: {
+      ...SMARTER_AGILITY_SETTINGS.obstacles,
+      jb: { 1: { x: -40, y: 60, angle: 30 } },
+      zz: { 2: { x: 240, y: 100, angle: 0 } },
+    },
+  },
+);
 
 test('sources and previews', async ({ app, page, openLibrary }) => {
   await openLibrary([]);
@@ -16,6 +28,11 @@ test('sources and previews', async ({ app, page, openLibrary }) => {
   await app.captureState('import-preview', 'import.preview.confirm_one');
 
   await page.goto('/import');
+  await app.getField('import.text.label').fill(TEXT_WITH_WARNINGS);
+  await app.pressControl('import.text.preview');
+  await app.captureState('import-warnings', 'import.preview.adjustments');
+
+  await page.goto('/import');
   const fileChooserPromise = page.waitForEvent('filechooser');
   await app.pressControl('import.file.choose');
   const fileChooser = await fileChooserPromise;
@@ -25,4 +42,7 @@ test('sources and previews', async ({ app, page, openLibrary }) => {
     buffer: Buffer.from(serializeCourseFile([LONG_TEXT_COURSE, ...SAMPLE_COURSES])),
   });
   await app.captureState('import-preview-library', 'import.preview.confirm_other');
+  await stallStorageWrites(page);
+  await app.pressControl('import.preview.confirm_other');
+  await app.captureState('import-progress', 'import.progress.saving');
 });

@@ -38,6 +38,16 @@ test('long text and deletion', async ({ app, page, openLibrary }) => {
   await app.captureState('list-deleted', 'courses.deleted.title');
 });
 
+test('hover and toast', async ({ app, page, openLibrary }) => {
+  await openLibrary(SAMPLE_COURSES);
+  await app.captureViewports('list-hover', () => page.getByText(COURSE.title).hover());
+  await app.captureViewports('list-toast', async () => {
+    await app.pressControl('courses.actions.open');
+    await app.pressControl('courses.actions.duplicate');
+    await app.waitForText('courses.actions.duplicated');
+  });
+});
+
 test('2,000 courses', async ({ app, openLibrary }) => {
   const courses = Array.from({ length: FULL_LIBRARY_SIZE }, (_, index) => {
     const course = SAMPLE_COURSES[index % SAMPLE_COURSES.length];

@@ -31,6 +31,13 @@ test('public page', async ({ app, page, account }) => {
     await app.captureState(`sharing-page-${stateName}`, 'courses.actions.build');
   }
 
+  await failRequests(page, SHARES_URL_PATTERN);
+  await page.reload();
+  await app.captureState('sharing-page-stale', 'sharing.page.stale');
+  await app.pressControl('courses.actions.build');
+  await app.captureState('sharing-build-stale', 'sharing.page.stale');
+  await page.unroute(SHARES_URL_PATTERN);
+
   await requestApi('DELETE', `/courses/${COURSE.id}/shares/crew`, { account });
   await page.reload();
   await app.captureState('sharing-page-revoked', 'sharing.page.revokedTitle');

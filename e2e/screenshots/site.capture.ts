@@ -16,3 +16,10 @@ test('missing pages and a second tab', async ({ app, page, context, openLibrary 
   await page.goto('/');
   await app.captureState('site-second-tab', 'tabs.title');
 });
+
+test('render error', async ({ app, page }) => {
+  const malformedShare = { kind: 'full', course: { ...COURSE, numberSets: null } };
+  await page.route(/\/shares\//, (route) => route.fulfill({ json: malformedShare }));
+  await page.goto('/s/malformed-share');
+  await app.captureState('site-crash', 'common.crash.title');
+});

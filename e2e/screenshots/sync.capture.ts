@@ -1,6 +1,11 @@
 import { requestApi } from '../support/api';
 import { COURSE, NESTED_COURSE, SAMPLE_COURSES } from './support/courses';
-import { failRequests, simulateFullStorage, stallRequests } from './support/faults';
+import {
+  corruptCourseWrites,
+  failRequests,
+  simulateFullStorage,
+  stallRequests,
+} from './support/faults';
 import { test } from './support/fixtures';
 
 const COURSES_URL_PATTERN = /\/courses(\?|$)/;
@@ -47,4 +52,20 @@ test('failed save', async ({ app, page, openLibrary }) => {
   await app.captureState('sync-save-failed-editor', 'editor.notices.saveFailed');
   await app.pressControl('common.back');
   await app.captureState('sync-save-failed-list', 'sync.notices.writeFailed_one');
+});
+
+test('unreadable record and expired sign-in', async ({ app, page, openLibrary }) => {
+  await openLibrary([COURSE, NESTED_COURSE]);
+  await page.getByText(COURSE.title).click();
+  await corruptCourseWrites(page, COURSE.id);
+  const uploadPromise = page.waitForResponse(new RegExp(`/courses/${COURSE.id}$`));
+  await app.pressControl('editor.sets.add');
+  await uploadPromise;
+  await stallRequests(page, COURSES_URL_PATTERN);
+  await page.goto('/');
+  await app.captureState('sync-unreadable', 'sync.notices.unreadable_one');
+
+  await failRequests(page, /\/courses|\/auth\/refresh/, 401);
+  await page.reload();
+  await app.captureState('sync-session-expired', 'auth.sessionExpired');
 });

@@ -62,9 +62,18 @@ export class AppDriver {
   async captureState(stateName: string, expectedKey?: TranslationKey): Promise<void> {
     if (expectedKey) await this.waitForText(expectedKey);
     await this.page.mouse.move(0, 0);
+    await this.captureViewports(stateName);
+  }
+
+  /** `enterState` runs in each viewport, for a state that a resize or a timeout ends. */
+  async captureViewports(
+    stateName: string,
+    enterState?: (viewportName: string) => Promise<void>,
+  ): Promise<void> {
     for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
       await this.page.setViewportSize(viewport);
       await this.waitForLayout();
+      await enterState?.(viewportName);
       await this.page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, this.language, `${stateName}.${viewportName}.png`),
       });
