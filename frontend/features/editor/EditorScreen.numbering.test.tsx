@@ -76,7 +76,9 @@ test.each([
 ])('"%s" changes the dog path in one tap', async (name, role) => {
   await renderEditor(createNumberedCourse([{ x: 5 }, { kind: 'wall', x: 15 }, { x: 15, y: 3 }]));
   await selectNumber(/2\. Wall/);
-  const initialLength = screen.getByText(/^\d+\.\d m$/).props.children;
+  const lengthChip = screen.getByRole('button', { name: /^Dog path length/ });
+  const initialLength = lengthChip.props.accessibilityLabel.replace('Dog path length: ', '');
+  expect(screen.getByText(initialLength)).toBeOnTheScreen();
 
   await pressControl(name, role);
 
