@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createCredentials, type Credentials } from './support/api';
 import { tapCanvas } from './support/canvas';
 import { expect, test } from './support/fixtures';
+import { API_URL } from './support/settings';
 import { signIn } from './support/signIn';
 
 test.use({ viewport: { width: 390, height: 844 }, hasTouch: true });
@@ -36,7 +37,7 @@ async function createCourse(page: Page, title: string): Promise<void> {
 
 /** The site's own files still load, as an installed app's would. */
 async function blockApiRequests(page: Page): Promise<void> {
-  await page.route('**/*', (route) =>
+  await page.route(`${API_URL}/**`, (route) =>
     ['xhr', 'fetch'].includes(route.request().resourceType()) ? route.abort() : route.fallback(),
   );
 }
