@@ -35,6 +35,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first screen test of a run also transforms React Native.
   testTimeout: 120_000,
+  // Restarts a worker whose heap has grown, so that a single worker cannot run out of memory.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeProject,
